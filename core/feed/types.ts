@@ -1,0 +1,10 @@
+export type ActivityType = 'interaction' | 'ping' | 'task' | 'event' | 'import';
+
+export interface ActivityItem {
+  id: string;
+  ownerId: string;
+  type: ActivityType;
+  /** The id of the record in the collection that `type` names. */
+  refId: string;
+  at: number;
+}

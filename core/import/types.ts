@@ -1,0 +1,6 @@
+export interface ContactImport {
+  id: string;
+  createdCount: number;
+  mergedCount: number;
+  createdAt: number;
+}
