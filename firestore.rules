@@ -1,0 +1,298 @@
+rules_version = '2';
+
+// A path without a rule is closed to clients.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isOwner(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    function canWrite(uid) {
+      return isOwner(uid);
+    }
+
+    // A record carries its own id, and the server time that delta listeners query by.
+    function canSave(uid, id) {
+      return canWrite(uid)
+        && request.resource.data.id == id
+        && request.resource.data.updatedAt == request.time;
+    }
+
+    function hasOnlyFields(fields) {
+      return request.resource.data.keys().hasOnly(fields.concat(['id', 'updatedAt']));
+    }
+
+    function changesOnlyFields(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys()
+        .hasOnly(fields.concat(['updatedAt']));
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isOptionalText(value, maxLength) {
+      return value == null || isText(value, maxLength);
+    }
+
+    function isOptionalInt(value) {
+      return value == null || value is int;
+    }
+
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
+    function isOptionalId(value) {
+      return value == null || isId(value);
+    }
+
+    // Rules cannot iterate, so this limits the items' total length.
+    function isTextList(value, maxItemCount, maxMeanLength) {
+      return value is list
+        && value.size() <= maxItemCount
+        && value.join('').size() <= maxItemCount * maxMeanLength;
+    }
+
+    function isMap(value, maxKeyCount) {
+      return value is map && value.size() <= maxKeyCount;
+    }
+
+    // `plan` and `role` are not listed, so only the server writes them.
+    match /users/{uid} {
+      function getUserFields() {
+        return ['name', 'locales', 'timezone', 'isTimezoneAutomatic', 'phoneRegion', 'theme',
+          'isOnboarded', 'weeklyEmail', 'dailyReminderAt', 'weeklyEmailAt'];
+      }
+
+      function isValidUser(user) {
+        return isText(user.name, 200)
+          && isTextList(user.locales, 50, 8)
+          && isText(user.timezone, 64)
+          && user.isTimezoneAutomatic is bool
+          && isText(user.phoneRegion, 3)
+          && user.theme in ['dark', 'light', 'system']
+          && user.isOnboarded is bool
+          && user.weeklyEmail is bool
+          && user.dailyReminderAt is int
+          && user.weeklyEmailAt is int
+          && user.createdAt is int;
+      }
+
+      allow get: if isOwner(uid);
+      allow create: if canSave(uid, uid)
+        && hasOnlyFields(getUserFields().concat(['email', 'createdAt']))
+        && request.resource.data.email == request.auth.token.get('email', '')
+        && isValidUser(request.resource.data);
+      allow update: if canSave(uid, uid)
+        && changesOnlyFields(getUserFields())
+        && isValidUser(request.resource.data);
+    }
+
+    match /users/{uid}/receipts/{operationId} {
+      allow get: if isOwner(uid);
+      allow create: if canWrite(uid)
+        && request.resource.data.keys().hasOnly(['expiresAt', 'updatedAt'])
+        && request.resource.data.expiresAt is timestamp;
+    }
+
+    match /users/{uid}/tombstones/{key} {
+      allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, key.split(':')[1])
+        && hasOnlyFields(['collection'])
+        && request.resource.data.collection == key.split(':')[0];
+    }
+
+    match /users/{uid}/activityItems/{id} {
+      allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, id)
+        && hasOnlyFields(['ownerId', 'type', 'refId', 'at'])
+        && request.resource.data.ownerId == uid
+        && request.resource.data.type in ['interaction', 'ping', 'task', 'event', 'import']
+        && isId(request.resource.data.refId)
+        && request.resource.data.at is int;
+      allow delete: if canWrite(uid);
+    }
+
+    match /users/{uid}/interactions/{id} {
+      function getInteractionFields() {
+        return ['contactIds', 'dismissedContactIds', 'eventId', 'title', 'notes', 'occurredAt',
+          'segmentCorrections', 'correctedSummaryPoints', 'speakerAssignments'];
+      }
+
+      function getInitialPipelineState() {
+        return {
+          'status': 'uploading', 'failedStep': null, 'error': null, 'audioKey': null,
+          'waveformPeaks': [], 'transcriptVersion': 0, 'generatedTitle': null, 'summary': null,
+          'summaryPoints': [], 'keyPhrases': [], 'suggestedContactIds': [], 'suggestionReasons': {}
+        };
+      }
+
+      function isValidInteraction(interaction) {
+        return isTextList(interaction.contactIds, 500, 128)
+          && isTextList(interaction.dismissedContactIds, 500, 128)
+          && isOptionalId(interaction.eventId)
+          && isOptionalText(interaction.title, 200)
+          && isText(interaction.notes, 20000)
+          && interaction.occurredAt is int
+          && isMap(interaction.segmentCorrections, 5000)
+          && isMap(interaction.speakerAssignments, 5000)
+          && (interaction.correctedSummaryPoints == null
+            || (interaction.correctedSummaryPoints is list
+              && interaction.correctedSummaryPoints.size() <= 50));
+      }
+
+      function isNewInteraction(interaction) {
+        let initialState = getInitialPipelineState();
+        return hasOnlyFields(getInteractionFields().concat(initialState.keys())
+            .concat(['ownerId', 'kind', 'channel', 'language', 'durationSec']))
+          && interaction.diff(initialState).unchangedKeys().hasAll(initialState.keys())
+          && interaction.ownerId == uid
+          && interaction.kind in ['recording', 'upload', 'voice_note', 'call', 'note']
+          && interaction.channel in ['app', 'call']
+          && isText(interaction.language, 8)
+          && interaction.durationSec is int;
+      }
+
+      allow read: if isOwner(uid);
+      allow create: if canSave(uid, id)
+        && isId(id)
+        && isNewInteraction(request.resource.data)
+        && isValidInteraction(request.resource.data);
+      allow update: if canSave(uid, id)
+        && changesOnlyFields(getInteractionFields())
+        && isValidInteraction(request.resource.data);
+      allow delete: if canWrite(uid);
+
+      match /transcriptParts/{index} {
+        allow read: if isOwner(uid);
+      }
+    }
+
+    match /users/{uid}/contacts/{id} {
+      function isValidContact(contact) {
+        return hasOnlyFields(['ownerId', 'name', 'photoUrl', 'emails', 'phones', 'company', 'title',
+            'profileUrl', 'tags', 'notes', 'circle', 'cadenceDays', 'lastTouchAt', 'snoozedUntil',
+            'source', 'createdAt', 'deletedAt', 'mergedIntoId'])
+          && contact.ownerId == uid
+          && isText(contact.name, 200)
+          && isOptionalText(contact.photoUrl, 200)
+          && isTextList(contact.emails, 50, 254)
+          && isTextList(contact.phones, 50, 20)
+          && isOptionalText(contact.company, 200)
+          && isOptionalText(contact.title, 200)
+          && isOptionalText(contact.profileUrl, 2000)
+          && isTextList(contact.tags, 100, 60)
+          && isText(contact.notes, 20000)
+          && contact.circle in [null, 1, 2, 3, 4, 5]
+          && isOptionalInt(contact.cadenceDays)
+          && isOptionalInt(contact.lastTouchAt)
+          && isOptionalInt(contact.snoozedUntil)
+          && contact.source in ['manual', 'import', 'extension', 'bot', 'event']
+          && contact.createdAt is int
+          && isOptionalInt(contact.deletedAt)
+          && isOptionalId(contact.mergedIntoId);
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, id) && isValidContact(request.resource.data);
+      allow delete: if canWrite(uid);
+    }
+
+    match /users/{uid}/pings/{id} {
+      allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, id)
+        && hasOnlyFields(['contactId', 'channel', 'note', 'at'])
+        && isId(request.resource.data.contactId)
+        && request.resource.data.channel in ['call', 'message', 'in_person', 'other']
+        && isOptionalText(request.resource.data.note, 2000)
+        && request.resource.data.at is int;
+      allow delete: if canWrite(uid);
+    }
+
+    match /users/{uid}/photos/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/importantDates/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/enrichments/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/tasks/{id} {
+      function isValidTask(task) {
+        return hasOnlyFields(['ownerId', 'title', 'notes', 'priority', 'status', 'dueAt',
+            'hasDueTime', 'remindAt', 'contactId', 'assignee', 'sourceInteractionId',
+            'sourceStartMs', 'sourceQuote', 'origin', 'proposed', 'createdAt', 'completedAt'])
+          && task.ownerId == uid
+          && isText(task.title, 200)
+          && isOptionalText(task.notes, 20000)
+          && task.priority in ['low', 'medium', 'high', 'urgent']
+          && task.status in ['todo', 'doing', 'done']
+          && isOptionalInt(task.dueAt)
+          && task.hasDueTime is bool
+          && isOptionalInt(task.remindAt)
+          && isOptionalId(task.contactId)
+          && task.assignee in ['owner', 'contact']
+          && isOptionalId(task.sourceInteractionId)
+          && isOptionalInt(task.sourceStartMs)
+          && isOptionalText(task.sourceQuote, 20000)
+          && task.origin in ['manual', 'extracted']
+          && task.proposed is bool
+          && task.createdAt is int
+          && isOptionalInt(task.completedAt);
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, id) && isValidTask(request.resource.data);
+      allow delete: if canWrite(uid);
+    }
+
+    match /users/{uid}/notifications/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/vocabularyTerms/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/imports/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/calendarAccounts/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/events/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/cards/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/channelLinks/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/exhibitors/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/agendaItems/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/participants/{id} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/matches/{id} {
+      allow read: if isOwner(uid);
+    }
+  }
+}

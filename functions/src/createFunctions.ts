@@ -1,0 +1,74 @@
+import {onDocumentDeleted} from 'firebase-functions/firestore';
+import {onRequest} from 'firebase-functions/https';
+import {onSchedule} from 'firebase-functions/scheduler';
+import {
+  onTaskDispatched,
+  type TaskQueueFunction,
+  type TaskQueueOptions,
+} from 'firebase-functions/tasks';
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import {createModules} from './createModules';
+import type {Services} from './createServices';
+import {JOB_TIMEOUT_SECONDS} from './platform/cloudTasksJobQueue';
+import {createApi} from './platform/createApi';
+import {dispatchDueJobs} from './platform/dispatchDueJobs';
+import {executeJob, type Job} from './platform/jobs';
+import {SECRETS_NAME} from './platform/settings';
+
+export interface DeploymentOptions {
+  secrets: string[];
+  minBackoffSeconds: number;
+}
+
+const PRODUCTION_OPTIONS: DeploymentOptions = {secrets: [SECRETS_NAME], minBackoffSeconds: 30};
+
+/** Each job sends up to `segmentConcurrency` requests; the product is the recognizer's load. */
+const MAX_CONCURRENT_TRANSCRIPTION_JOBS = 4;
+
+export function createFunctions(
+  services: Services,
+  {secrets, minBackoffSeconds}: DeploymentOptions = PRODUCTION_OPTIONS,
+): object {
+  const modules = createModules(services);
+  const jobHandlers = modules.flatMap(module => module.jobHandlers ?? []);
+  const dueJobSources = modules.flatMap(module => module.dueJobSources ?? []);
+  const deletionHandlers = modules.flatMap(module => module.deletionHandlers ?? []);
+
+  function createQueueFunction(options: TaskQueueOptions): TaskQueueFunction<Job> {
+    const retryConfig = {maxAttempts: 10, minBackoffSeconds};
+    return onTaskDispatched<Job>(
+      {secrets, retryConfig, timeoutSeconds: JOB_TIMEOUT_SECONDS, memory: '1GiB', ...options},
+      request => executeJob(jobHandlers, request.data),
+    );
+  }
+
+  return {
+    api: onRequest(
+      {secrets, memory: '1GiB', timeoutSeconds: 300, concurrency: 20},
+      createApi(services, modules),
+    ),
+    runJob: createQueueFunction({concurrency: 10}),
+    runAudioJob: createQueueFunction({concurrency: 1}),
+    runTranscriptionJob: createQueueFunction({
+      concurrency: 1,
+      rateLimits: {maxConcurrentDispatches: MAX_CONCURRENT_TRANSCRIPTION_JOBS},
+    }),
+    dispatchDueJobs: onSchedule(
+      {schedule: 'every 1 minutes', secrets, memory: '512MiB', timeoutSeconds: 540},
+      () => dispatchDueJobs(services, dueJobSources, services.getNow()),
+    ),
+    onDeleted: mapValues(groupBy(deletionHandlers, 'collection'), (handlers, collection) =>
+      onDocumentDeleted(
+        {
+          document: `users/{ownerId}/${collection}/{recordId}`,
+          secrets,
+          memory: '512MiB',
+          retry: true,
+        },
+        ({params}) =>
+          Promise.all(handlers.map(({handle}) => handle(params.ownerId, params.recordId))),
+      ),
+    ),
+  };
+}

@@ -1,0 +1,26 @@
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+import {getFunctions} from 'firebase-admin/functions';
+import {createFirestoreFileStore} from './files/firestoreFileStore';
+import {createInteractionServices, type InteractionServices} from './interactions/services';
+import {createCloudTasksJobQueue} from './platform/cloudTasksJobQueue';
+import type {PlatformServices} from './platform/featureModule';
+import type {Settings} from './platform/settings';
+
+export type Services = PlatformServices & InteractionServices;
+
+/** Builds the production services. The default Firebase app must be initialized. */
+export function createServices(settings: Settings): Services {
+  const firestore = getFirestore();
+  const platform: PlatformServices = {
+    auth: getAuth(),
+    firestore,
+    fileStore: createFirestoreFileStore(firestore),
+    jobQueue: createCloudTasksJobQueue(getFunctions()),
+    getNow: Date.now,
+  };
+  return {
+    ...platform,
+    ...createInteractionServices(settings),
+  };
+}
