@@ -1,0 +1,47 @@
+import type {Auth} from 'firebase/auth';
+import {
+  collection,
+  doc,
+  type Firestore,
+  getDocFromServer,
+  getDocsFromServer,
+  onSnapshot,
+} from 'firebase/firestore';
+import noop from 'lodash/noop';
+import {getCollectionPath, getRecordPath} from '../../core/records/collections';
+import type {RemoteDatabase} from './backend';
+import {requireSignedInUser} from './firebaseAuth';
+import {commitOperation, getReceiptPath} from './firestoreCommit';
+import {listenToCollection, listenToDocument} from './firestoreListeners';
+
+export function createFirestoreDatabase(
+  auth: Auth,
+  firestore: Firestore,
+  ownerId: string,
+): RemoteDatabase {
+  return {
+    listen: (name, afterVersion, observer) =>
+      name === 'users'
+        ? listenToDocument(firestore, getRecordPath(ownerId, name, ownerId), observer)
+        : listenToCollection(firestore, getCollectionPath(ownerId, name), afterVersion, observer),
+    async commit(operationId, writes) {
+      await requireSignedInUser(auth, ownerId);
+      await commitOperation(firestore, ownerId, operationId, writes);
+    },
+    // All listeners of one client advance together, so the receipt arrives with its changes.
+    watchReceipt: (operationId, onDelivered) =>
+      onSnapshot(
+        doc(firestore, getReceiptPath(ownerId, operationId)),
+        snapshot => snapshot.exists() && onDelivered(),
+        noop,
+      ),
+    async readDocument<Data>(path: string) {
+      const snapshot = await getDocFromServer(doc(firestore, path));
+      return snapshot.data() as Data | undefined;
+    },
+    async readCollection<Data>(path: string) {
+      const snapshot = await getDocsFromServer(collection(firestore, path));
+      return snapshot.docs.map(document => document.data() as Data);
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import type {i18n as I18n} from 'i18next';
+import {showToast} from '../components/Toast';
+import type {DeviceServices} from '../device/deviceServices';
+import {createI18n} from '../i18n/createI18n';
+import type {AuthService, Backend} from '../services/backend';
+import {openSession} from './openSession';
+import {type SessionManager, startSessionManager} from './sessionManager';
+
+export interface Runtime {
+  device: DeviceServices;
+  auth: AuthService;
+  i18n: I18n;
+  sessions: SessionManager;
+}
+
+/** Starts everything outside React, so that a recording outlives Android's activity. */
+export function startRuntime(device: DeviceServices, backend: Backend): Runtime {
+  const i18n = createI18n(device.getRegionalSettings().languageTags);
+  const messages = {t: i18n.t, showToast};
+  const sessions = startSessionManager(device.storage, backend.auth, account =>
+    openSession(account, device, backend, messages),
+  );
+  return {device, auth: backend.auth, i18n, sessions};
+}

@@ -1,0 +1,80 @@
+import type {Dispatch} from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
+import {applyWrites} from '../../core/records/applyWrites';
+import {createEmptyRecords} from '../../core/records/collections';
+import {formatRecordKey, type RecordKey} from '../../core/records/writes';
+import type {Unsubscribe} from '../device/systemServices';
+import {type RecordChange, syncChanged, syncRestored} from '../redux/slices/syncSlice';
+import type {RemoteDatabase} from '../services/backend';
+import {startListeners} from './listeners';
+import type {PersistedCache} from './persistedCache';
+import {loadServerRecords} from './serverRecords';
+import {loadWriteQueue, type Operation, type WriteQueue} from './writeQueue';
+
+export interface Sync {
+  writeQueue: WriteQueue;
+  /** Starts listening and sending. `onDeleted` reports each record that the server has deleted. */
+  start(onDeleted: (key: RecordKey) => void): void;
+  stop(): void;
+}
+
+/** Keeps the store's records equal to the server's records plus the queued writes. */
+export async function loadSync(
+  cache: PersistedCache,
+  database: RemoteDatabase,
+  dispatch: Dispatch,
+): Promise<Sync> {
+  const serverRecords = await loadServerRecords(cache);
+
+  function publishRecords(
+    operations: Operation[],
+    keys: RecordKey[],
+    loadedCollection?: string,
+  ): RecordChange[] {
+    const queuedWrites = operations
+      .filter(({status}) => status !== 'rejected')
+      .flatMap(({writes}) => writes);
+    const writesByRecord = groupBy(queuedWrites, formatRecordKey);
+    const changes = keys.map(key => ({
+      collection: key.collection,
+      id: key.id,
+      record: applyWrites(serverRecords.getRecord(key), writesByRecord[formatRecordKey(key)] ?? []),
+    }));
+    dispatch(syncChanged({changes, operations, loadedCollection}));
+    return changes;
+  }
+
+  const writeQueue = await loadWriteQueue({
+    table: cache.getTable('operations'),
+    database,
+    flushServerRecords: serverRecords.flush,
+    onChange: publishRecords,
+  });
+
+  const records = createEmptyRecords();
+  serverRecords.forEachRecord((collection, record) => {
+    records[collection][record.id] = record;
+  });
+  dispatch(syncRestored({records, loadedCollections: Object.keys(serverRecords.cursors)}));
+  const restoredOperations = writeQueue.getOperations();
+  publishRecords(
+    restoredOperations,
+    restoredOperations.flatMap(({writes}) => writes),
+  );
+
+  let stopListeners: Unsubscribe | undefined;
+  return {
+    writeQueue,
+    start(onDeleted) {
+      stopListeners = startListeners(database, serverRecords, (collection, changedKeys) => {
+        const changes = publishRecords(writeQueue.getOperations(), changedKeys, collection);
+        changes.filter(({record}) => !record).forEach(onDeleted);
+      });
+      writeQueue.sendNow();
+    },
+    stop() {
+      stopListeners?.();
+      writeQueue.stop();
+    },
+  };
+}
