@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {AppText} from './AppText';
+import {Row, Spacer} from './Layout';
+import {TextLink} from './TextLink';
+
+export interface SectionHeaderProps {
+  title: string;
+  count?: number;
+  action?: {label: string; onPress: () => void};
+}
+
+export function SectionHeader({title, count, action}: SectionHeaderProps): ReactElement {
+  return (
+    <Row gap={6} style={styles.header}>
+      <AppText role="heading" variant="section">
+        {title}
+      </AppText>
+      {count !== undefined && (
+        <AppText variant="section" color="secondary" isTabular>
+          {count}
+        </AppText>
+      )}
+      <Spacer />
+      {action && <TextLink {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({header: {marginTop: 6}});

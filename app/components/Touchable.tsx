@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button role, a pressed state and a disabled state. */
+export function Touchable({style, ...props}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({pressed}) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({pressed: {opacity: 0.6}, disabled: {opacity: 0.5}});

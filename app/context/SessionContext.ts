@@ -1,0 +1,9 @@
+import {createContext} from 'react';
+import type {SessionServices} from '../session/sessionServices';
+import {useRequiredContext} from './useRequiredContext';
+
+export const SessionContext = createContext<SessionServices | null>(null);
+
+export function useSession(): SessionServices {
+  return useRequiredContext(SessionContext);
+}

@@ -1,0 +1,34 @@
+import {useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
+
+export interface SheetHandle {
+  /** `closing` lasts for the exit animation. */
+  state: 'closed' | 'open' | 'closing';
+  open: () => void;
+  /** iOS cannot present anything while a modal is closing, so pass such work as `afterClose`. */
+  close: (afterClose?: () => void) => void;
+  /** For `Sheet` alone. */
+  onClosed: () => void;
+}
+
+export function useSheet(initialState: SheetHandle['state'] = 'closed'): SheetHandle {
+  const [state, setState] = useState(initialState);
+  const afterCloseRef = useRef<(() => void) | undefined>(undefined);
+  return {
+    state,
+    open() {
+      Keyboard.dismiss();
+      setState('open');
+    },
+    close(afterClose) {
+      afterCloseRef.current ??= afterClose;
+      setState(currentState => (currentState === 'closed' ? 'closed' : 'closing'));
+    },
+    onClosed() {
+      const afterClose = afterCloseRef.current;
+      afterCloseRef.current = undefined;
+      setState('closed');
+      afterClose?.();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {ForgotPasswordScreen} from '../screens/auth/ForgotPasswordScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {SignUpScreen} from '../screens/auth/SignUpScreen';
+import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
+import type {AuthStackParamList} from './types';
+import {useNavigationTheme} from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<AuthStackParamList>();
+
+export function AuthNavigator(): ReactElement {
+  return (
+    <NavigationContainer theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

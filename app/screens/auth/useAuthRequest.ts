@@ -1,0 +1,48 @@
+import type {ParseKeys} from 'i18next';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+const ERROR_KEYS: Partial<Record<string, ParseKeys>> = {
+  'auth/invalid-credential': 'auth.errors.invalidCredentials',
+  'auth/wrong-password': 'auth.errors.invalidCredentials',
+  'auth/user-not-found': 'auth.errors.invalidCredentials',
+  'auth/invalid-email': 'validation.email',
+  'auth/email-already-in-use': 'auth.errors.emailInUse',
+  'auth/account-exists-with-different-credential': 'auth.errors.otherProvider',
+  'auth/weak-password': 'auth.errors.weakPassword',
+  'auth/password-does-not-meet-requirements': 'auth.errors.weakPassword',
+  'auth/user-disabled': 'auth.errors.disabled',
+  'auth/too-many-requests': 'auth.errors.tooManyRequests',
+  'auth/network-request-failed': 'common.networkError',
+};
+
+export interface AuthRequest {
+  /** The `name` of the request in progress. */
+  pendingName: string | null;
+  errorText: string | null;
+  runRequest: (name: string, request: () => Promise<void>) => Promise<void>;
+}
+
+/** Runs one authentication request at a time, and explains its failure. */
+export function useAuthRequest(): AuthRequest {
+  const {t} = useTranslation();
+  const [pendingName, setPendingName] = useState<string | null>(null);
+  const [errorKey, setErrorKey] = useState<ParseKeys | null>(null);
+
+  async function runRequest(name: string, request: () => Promise<void>): Promise<void> {
+    if (pendingName) {
+      return;
+    }
+    setPendingName(name);
+    setErrorKey(null);
+    try {
+      await request();
+    } catch (error) {
+      setErrorKey(ERROR_KEYS[(error as {code: string}).code] ?? 'common.serverError');
+    } finally {
+      setPendingName(null);
+    }
+  }
+
+  return {pendingName, errorText: errorKey && t(errorKey), runRequest};
+}

@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../components/Avatar';
+import {FloatingButton} from '../../components/FloatingButton';
+import {TabHeader} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+import {Touchable} from '../../components/Touchable';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useUser} from '../../hooks/useRecord';
+import {useSheet} from '../../hooks/useSheet';
+import {CreateActionSheet} from './CreateActionSheet';
+import {FeedList} from './FeedList';
+
+export function FeedScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatLongDay} = useFormatters();
+  const user = useUser();
+  const createSheet = useSheet();
+  return (
+    <Screen>
+      <TabHeader title={t('navigation.tabs.Feed')} caption={formatLongDay(Date.now())}>
+        <Touchable
+          aria-label={t('settings.title')}
+          hitSlop={2}
+          onPress={() => navigation.navigate('Settings')}>
+          <Avatar id={user.id} name={user.name} />
+        </Touchable>
+      </TabHeader>
+      <FeedList />
+      <FloatingButton label={t('feed.create')} onPress={createSheet.open} />
+      <CreateActionSheet sheet={createSheet} />
+    </Screen>
+  );
+}
