@@ -1,0 +1,64 @@
+import {act, screen} from '@testing-library/react-native';
+import {WriteRejectedError} from '../../../app/services/backend';
+import {DAY_MS} from '../../../core/time/durations';
+import {buildInteraction, buildTask, NOW} from '../../support/factories';
+import {flushUpdates, pressButton, pressElement, renderApp} from '../../support/renderApp';
+
+const DUE_TASK = buildTask({id: 'task', dueAt: NOW + DAY_MS});
+
+async function rejectCompletion() {
+  const app = await renderApp({records: {tasks: [DUE_TASK]}});
+  app.backend.database.commit.mockRejectedValue(new WriteRejectedError());
+  await pressElement(screen.getByRole('checkbox'));
+  await flushUpdates(1000);
+  await pressButton('1 change couldn’t sync');
+  return app;
+}
+
+test('an interaction is listed under its day', async () => {
+  const activityItems = [{id: 'item', type: 'interaction', refId: 'coffee', at: NOW - DAY_MS}];
+
+  await renderApp({records: {activityItems, interactions: [buildInteraction({id: 'coffee'})]}});
+
+  expect(screen.getByRole('heading', {name: 'Yesterday'})).toBeOnTheScreen();
+});
+
+test('a completed task stays in the Feed once, checked', async () => {
+  await renderApp({records: {tasks: [DUE_TASK]}});
+
+  await pressElement(screen.getByRole('checkbox'));
+
+  expect(screen.getByRole('checkbox')).toBeChecked();
+});
+
+test('Undo reopens a completed task', async () => {
+  const {getRecords} = await renderApp({records: {tasks: [DUE_TASK]}});
+  await pressElement(screen.getByRole('checkbox'));
+
+  await pressButton('Undo');
+
+  expect(getRecords().tasks.task).toEqual(DUE_TASK);
+});
+
+test('the offline banner shows without a connection', async () => {
+  const {device} = await renderApp();
+
+  act(() => device.network.setOnline(false));
+
+  expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+});
+
+test('a rejected write is listed with the name of its record', async () => {
+  await rejectCompletion();
+
+  expect(screen.getByText('Task · Send the proposal')).toBeOnTheScreen();
+});
+
+test('Retry applies a rejected write again', async () => {
+  const {backend, getRecords} = await rejectCompletion();
+  backend.database.commit.mockResolvedValue();
+
+  await pressButton('Retry');
+
+  expect(getRecords().tasks.task.status).toBe('done');
+});

@@ -1,0 +1,144 @@
+import noop from 'lodash/noop';
+import type {
+  AudioPlayer,
+  AudioRecorder,
+  PlaybackListener,
+  RecorderProgress,
+} from '../../app/device/audioServices';
+import type {FilePath} from '../../app/device/fileServices';
+import type {KeyValueStorage} from '../../app/device/systemServices';
+import {FakeFileSystem} from '../../dev/device/fakeFileSystem';
+import {FakePager} from '../../dev/device/FakePager';
+
+export function createFakeStorage(rows = new Map<string, string>()): KeyValueStorage {
+  return {
+    getItem: async key => rows.get(key) ?? null,
+    async setItem(key, value) {
+      rows.set(key, value);
+    },
+    async removeItem(key) {
+      rows.delete(key);
+    },
+    getAllKeys: async () => [...rows.keys()],
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, rows.get(key) ?? null])),
+    setMany: async entries =>
+      Object.entries(entries).forEach(([key, value]) => rows.set(key, value)),
+    removeMany: async keys => keys.forEach(key => rows.delete(key)),
+  };
+}
+
+export function createFakeFiles() {
+  const files = new Map<string, File>();
+  return new FakeFileSystem({
+    get: async path => files.get(path),
+    async set(path, file) {
+      files.set(path, file);
+    },
+    async delete(path) {
+      files.delete(path);
+    },
+    listPaths: async () => [...files.keys()],
+    getFreeByteCount: async () => 2 ** 34,
+  });
+}
+
+class FakeAudioRecorder implements AudioRecorder {
+  fileExtension = 'aac';
+  private current: {path: FilePath; onProgress: (progress: RecorderProgress) => void} | null = null;
+
+  constructor(private readonly files: FakeFileSystem) {}
+
+  async start(path: FilePath, onProgress: (progress: RecorderProgress) => void) {
+    this.current = {path, onProgress};
+  }
+
+  async stop() {
+    this.current = null;
+  }
+
+  /** Writes `content` to the current file, as if the microphone had captured it. */
+  async captureAudio(content: string, durationMs = 1000) {
+    if (this.current) {
+      await this.files.appendText(this.current.path, content);
+      this.current.onProgress({durationMs, levelDb: -20});
+    }
+  }
+}
+
+class FakeAudioPlayer implements AudioPlayer {
+  listener: PlaybackListener | null = null;
+  positionMs = 0;
+  rate = 1;
+
+  async start(_path: FilePath, listener: PlaybackListener) {
+    this.listener = listener;
+  }
+
+  async seek(positionMs: number) {
+    this.positionMs = positionMs;
+  }
+
+  async setRate(rate: number) {
+    this.rate = rate;
+  }
+
+  async stop() {
+    this.listener = null;
+  }
+}
+
+function createFakeNetwork() {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  return {
+    subscribe(listener: (isOnline: boolean) => void) {
+      listeners.add(listener);
+      listener(true);
+      return () => listeners.delete(listener);
+    },
+    setOnline: (isOnline: boolean) => listeners.forEach(listener => listener(isOnline)),
+  };
+}
+
+async function resolveImmediately() {}
+
+/** In-memory `DeviceServices`. Tests observe or replace single methods with `jest.spyOn`. */
+export function createFakeDevice() {
+  const files = createFakeFiles();
+  return {
+    appVersion: '1.0.0',
+    storage: createFakeStorage(),
+    network: createFakeNetwork(),
+    permissions: {
+      request: async () => true,
+      isGranted: async () => true,
+      openSettings: resolveImmediately,
+    },
+    socialSignIn: {providers: ['apple', 'google'], authorize: async () => null},
+    getRegionalSettings: () => ({
+      languageTags: ['en-GB'],
+      region: 'GB',
+      timeZone: 'Europe/London',
+      uses24HourClock: true,
+    }),
+    playHaptic: noop,
+    copyText: noop,
+    openUrl: resolveImmediately,
+    Pager: FakePager,
+    DateTimePicker: () => null,
+    files,
+    pickFile: async () => null,
+    shareText: resolveImmediately,
+    shareFile: resolveImmediately,
+    audioRecorder: new FakeAudioRecorder(files),
+    audioPlayer: new FakeAudioPlayer(),
+    recordingNotifier: {
+      showOngoing: resolveImmediately,
+      hideOngoing: resolveImmediately,
+      showAlert: resolveImmediately,
+      hideAlert: resolveImmediately,
+    },
+    readAudioDurationMs: async () => 0,
+  };
+}
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;
