@@ -11,6 +11,12 @@ export const PORTS = {
   metro: 8081,
   preview: 5173,
   transcription: 9301,
+  notifications: 9310,
+  smtp: 9311,
+  providers: 9320,
+  calendars: 9330,
+  bots: 9340,
+  apple: 9350,
 };
 
 export function getLoopbackUrl(port: number): string {

@@ -9,6 +9,12 @@ import type {FilePath} from '../../app/device/fileServices';
 import type {KeyValueStorage} from '../../app/device/systemServices';
 import {FakeFileSystem} from '../../dev/device/fakeFileSystem';
 import {FakePager} from '../../dev/device/FakePager';
+import {createFakeContactServices} from './device/contactServices';
+import {createFakeNotificationServices} from './device/notificationServices';
+import {createFakeImportServices} from './device/importServices';
+import {createFakeAccountServices} from './device/accountServices';
+import {createFakeIntegrationServices} from './device/integrationServices';
+import {createFakeEventModeServices} from './device/eventModeServices';
 
 export function createFakeStorage(rows = new Map<string, string>()): KeyValueStorage {
   return {
@@ -105,6 +111,12 @@ async function resolveImmediately() {}
 export function createFakeDevice() {
   const files = createFakeFiles();
   return {
+    ...createFakeContactServices(),
+    ...createFakeNotificationServices(),
+    ...createFakeImportServices(),
+    ...createFakeAccountServices(),
+    ...createFakeIntegrationServices(),
+    ...createFakeEventModeServices(),
     appVersion: '1.0.0',
     storage: createFakeStorage(),
     network: createFakeNetwork(),

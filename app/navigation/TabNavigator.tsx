@@ -12,6 +12,8 @@ import {ContactsScreen} from '../screens/contacts/ContactsScreen';
 import {FeedScreen} from '../screens/feed/FeedScreen';
 import {TasksScreen} from '../screens/tasks/TasksScreen';
 import type {TabParamList} from './types';
+import {CalendarScreen} from '../screens/calendar/CalendarScreen';
+import {CardScreen} from '../screens/card/CardScreen';
 
 const TAB_BAR_HEIGHT = 54;
 
@@ -45,7 +47,9 @@ function defineTab(
 export const TABS = [
   defineTab('Feed', FeedScreen, 'home', 'home-outline'),
   defineTab('Contacts', ContactsScreen, 'people', 'people-outline'),
+  defineTab('Calendar', CalendarScreen, 'calendar', 'calendar-outline'),
   defineTab('Tasks', TasksScreen, 'checkbox', 'checkbox-outline'),
+  defineTab('Card', CardScreen, 'qr-code', 'qr-code-outline'),
 ];
 
 export function TabNavigator(): ReactElement {

@@ -6,6 +6,14 @@ import {tasksScreens} from '../screens/tasks/routes';
 import type {ScreenDefinitions} from './screenDefinitions';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
+import {notificationsScreens} from '../screens/notifications/routes';
+import {analysisScreens} from '../screens/analysis/routes';
+import {searchScreens} from '../screens/search/routes';
+import {importScreens} from '../screens/import/routes';
+import {calendarScreens} from '../screens/calendar/routes';
+import {cardScreens} from '../screens/card/routes';
+import {integrationsScreens} from '../screens/integrations/routes';
+import {eventModeScreens} from '../screens/eventMode/routes';
 
 export const stackScreens: ScreenDefinitions<RootStackParamList> = {
   Tabs: {component: TabNavigator},
@@ -13,5 +21,13 @@ export const stackScreens: ScreenDefinitions<RootStackParamList> = {
   ...contactsScreens,
   ...interactionsScreens,
   ...settingsScreens,
+  ...notificationsScreens,
+  ...analysisScreens,
+  ...searchScreens,
+  ...importScreens,
+  ...calendarScreens,
+  ...cardScreens,
+  ...integrationsScreens,
+  ...eventModeScreens,
   ...tasksScreens,
 };

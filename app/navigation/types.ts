@@ -4,6 +4,14 @@ import type {ContactsParamList} from '../screens/contacts/routes';
 import type {InteractionsParamList} from '../screens/interactions/routes';
 import type {SettingsParamList} from '../screens/settings/routes';
 import type {TasksParamList} from '../screens/tasks/routes';
+import type {NotificationsParamList} from '../screens/notifications/routes';
+import type {AnalysisParamList} from '../screens/analysis/routes';
+import type {SearchParamList} from '../screens/search/routes';
+import type {ImportParamList} from '../screens/import/routes';
+import type {CalendarParamList} from '../screens/calendar/routes';
+import type {CardParamList} from '../screens/card/routes';
+import type {IntegrationsParamList} from '../screens/integrations/routes';
+import type {EventModeParamList} from '../screens/eventMode/routes';
 
 export type AuthStackParamList = {
   Welcome: undefined;
@@ -15,7 +23,9 @@ export type AuthStackParamList = {
 export type TabParamList = {
   Feed: undefined;
   Contacts: undefined;
+  Calendar: undefined;
   Tasks: undefined;
+  Card: undefined;
 };
 
 export type RootStackParamList = {
@@ -24,6 +34,14 @@ export type RootStackParamList = {
 } & ContactsParamList &
   InteractionsParamList &
   SettingsParamList &
+  NotificationsParamList &
+  AnalysisParamList &
+  SearchParamList &
+  ImportParamList &
+  CalendarParamList &
+  CardParamList &
+  IntegrationsParamList &
+  EventModeParamList &
   TasksParamList;
 
 export type AuthScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<

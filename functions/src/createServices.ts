@@ -6,8 +6,19 @@ import {createInteractionServices, type InteractionServices} from './interaction
 import {createCloudTasksJobQueue} from './platform/cloudTasksJobQueue';
 import type {PlatformServices} from './platform/featureModule';
 import type {Settings} from './platform/settings';
+import {createNotificationServices, type NotificationServices} from './notifications/services';
+import {createProviderServices, type ProviderServices} from './providers/services';
+import {createCalendarServices, type CalendarServices} from './calendar/services';
+import {createAccountServices, type AccountServices} from './account/services';
+import {createIntegrationServices, type IntegrationServices} from './integrations/services';
 
-export type Services = PlatformServices & InteractionServices;
+export type Services = PlatformServices &
+  IntegrationServices &
+  AccountServices &
+  CalendarServices &
+  ProviderServices &
+  NotificationServices &
+  InteractionServices;
 
 /** Builds the production services. The default Firebase app must be initialized. */
 export function createServices(settings: Settings): Services {
@@ -21,6 +32,11 @@ export function createServices(settings: Settings): Services {
   };
   return {
     ...platform,
+    ...createIntegrationServices(settings),
+    ...createAccountServices(settings),
+    ...createCalendarServices(settings),
+    ...createProviderServices(settings),
+    ...createNotificationServices(settings),
     ...createInteractionServices(settings),
   };
 }

@@ -6,10 +6,22 @@ import {resolvePath} from './fileSystem';
 import {createRecordingNotifier} from './recordingNotifier';
 import FileInspector from './specs/NativeFileInspector';
 import {createSystemServices} from './systemServices';
+import {createContactServices} from './contactServices';
+import {createNotificationServices} from './notificationServices';
+import {createImportServices} from './importServices';
+import {createAccountServices} from './accountServices';
+import {createIntegrationServices} from './integrationServices';
+import {createEventModeServices} from './eventModeServices';
 
 export function createNativeServices(): DeviceServices {
   return {
     ...createSystemServices(),
+    ...createContactServices(),
+    ...createNotificationServices(),
+    ...createImportServices(),
+    ...createAccountServices(),
+    ...createIntegrationServices(),
+    ...createEventModeServices(),
     ...fileServices,
     audioRecorder,
     audioPlayer,

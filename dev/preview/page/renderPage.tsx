@@ -3,6 +3,8 @@ import iconUrl from '../../../app/assets/icon.svg';
 import {LoginsPanel} from './LoginsPanel';
 import './page.css';
 import {RecognizerPanel} from './RecognizerPanel';
+import {NotificationsPanel} from './NotificationsPanel';
+import {BotsPanel} from './BotsPanel';
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <main>
@@ -18,6 +20,8 @@ createRoot(document.getElementById('root') as HTMLElement).render(
       </h1>
       <LoginsPanel />
       <RecognizerPanel />
+      <NotificationsPanel />
+      <BotsPanel />
     </aside>
   </main>,
 );

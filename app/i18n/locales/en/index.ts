@@ -8,6 +8,14 @@ import recording from './recording.json';
 import settings from './settings.json';
 import sync from './sync.json';
 import tasks from './tasks.json';
+import notifications from './notifications.json';
+import analysis from './analysis.json';
+import search from './search.json';
+import contactImport from './import.json';
+import calendar from './calendar.json';
+import card from './card.json';
+import integrations from './integrations.json';
+import eventMode from './eventMode.json';
 
 export const en = {
   ...auth,
@@ -19,5 +27,13 @@ export const en = {
   ...recording,
   ...settings,
   ...sync,
+  ...notifications,
+  ...analysis,
+  ...search,
+  ...contactImport,
+  ...calendar,
+  ...card,
+  ...integrations,
+  ...eventMode,
   ...tasks,
 };

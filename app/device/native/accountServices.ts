@@ -1,0 +1,5 @@
+import type {AccountDeviceServices} from '../accountServices';
+
+export function createAccountServices(): AccountDeviceServices {
+  return {};
+}

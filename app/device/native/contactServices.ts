@@ -1,0 +1,5 @@
+import type {ContactDeviceServices} from '../contactServices';
+
+export function createContactServices(): ContactDeviceServices {
+  return {};
+}

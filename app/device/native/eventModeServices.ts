@@ -1,0 +1,5 @@
+import type {EventModeDeviceServices} from '../eventModeServices';
+
+export function createEventModeServices(): EventModeDeviceServices {
+  return {};
+}

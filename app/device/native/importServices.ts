@@ -1,0 +1,5 @@
+import type {ImportDeviceServices} from '../importServices';
+
+export function createImportServices(): ImportDeviceServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {IntegrationDeviceServices} from '../integrationServices';
+
+export function createIntegrationServices(): IntegrationDeviceServices {
+  return {};
+}

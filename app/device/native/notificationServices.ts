@@ -1,0 +1,5 @@
+import type {NotificationDeviceServices} from '../notificationServices';
+
+export function createNotificationServices(): NotificationDeviceServices {
+  return {};
+}

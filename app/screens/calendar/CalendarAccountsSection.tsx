@@ -1,0 +1,3 @@
+export function CalendarAccountsSection(): null {
+  return null;
+}

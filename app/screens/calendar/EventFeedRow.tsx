@@ -1,0 +1,5 @@
+import type {FeedRowProps} from '../feed/feedRows';
+
+export function EventFeedRow(_props: FeedRowProps): null {
+  return null;
+}

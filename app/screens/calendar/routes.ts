@@ -1,0 +1,5 @@
+import type {ScreenDefinitions} from '../../navigation/screenDefinitions';
+
+export type CalendarParamList = Record<never, undefined>;
+
+export const calendarScreens: ScreenDefinitions<CalendarParamList> = {};

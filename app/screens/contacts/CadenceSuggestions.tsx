@@ -1,0 +1,3 @@
+export function CadenceSuggestions(): null {
+  return null;
+}

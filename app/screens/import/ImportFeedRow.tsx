@@ -1,0 +1,5 @@
+import type {FeedRowProps} from '../feed/feedRows';
+
+export function ImportFeedRow(_props: FeedRowProps): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type {ScreenDefinitions} from '../../navigation/screenDefinitions';
+
+export type SearchParamList = Record<never, undefined>;
+
+export const searchScreens: ScreenDefinitions<SearchParamList> = {};

@@ -1,0 +1,5 @@
+import type {AccountDeviceServices} from '../../../app/device/accountServices';
+
+export function createAccountServices(): AccountDeviceServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {ContactDeviceServices} from '../../../app/device/contactServices';
+
+export function createContactServices(): ContactDeviceServices {
+  return {};
+}

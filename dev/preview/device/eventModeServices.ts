@@ -1,0 +1,5 @@
+import type {EventModeDeviceServices} from '../../../app/device/eventModeServices';
+
+export function createEventModeServices(): EventModeDeviceServices {
+  return {};
+}

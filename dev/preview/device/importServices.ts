@@ -1,0 +1,5 @@
+import type {ImportDeviceServices} from '../../../app/device/importServices';
+
+export function createImportServices(): ImportDeviceServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {IntegrationDeviceServices} from '../../../app/device/integrationServices';
+
+export function createIntegrationServices(): IntegrationDeviceServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {NotificationDeviceServices} from '../../../app/device/notificationServices';
+
+export function createNotificationServices(): NotificationDeviceServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function BotsPanel(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type {LoopbackServer} from '../loopbackServer';
+
+export async function startIntegrationServers(): Promise<LoopbackServer[]> {
+  return [];
+}

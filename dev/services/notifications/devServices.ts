@@ -1,0 +1,8 @@
+import {
+  createNotificationServices,
+  type NotificationServices,
+} from '../../../functions/src/notifications/services';
+
+export function createDevNotificationServices(): NotificationServices {
+  return createNotificationServices({});
+}

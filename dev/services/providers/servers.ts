@@ -1,0 +1,5 @@
+import type {LoopbackServer} from '../loopbackServer';
+
+export async function startProviderServers(): Promise<LoopbackServer[]> {
+  return [];
+}
