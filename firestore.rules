@@ -257,6 +257,14 @@ service cloud.firestore {
 
     match /users/{uid}/vocabularyTerms/{id} {
       allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, id)
+        && isId(id)
+        && hasOnlyFields(['ownerId', 'term', 'createdAt'])
+        && request.resource.data.ownerId == uid
+        && isText(request.resource.data.term, 60)
+        && request.resource.data.term.size() > 0
+        && request.resource.data.createdAt is int;
+      allow delete: if canWrite(uid);
     }
 
     match /users/{uid}/imports/{id} {
