@@ -12,6 +12,7 @@ import {createModules} from './createModules';
 import type {Services} from './createServices';
 import {JOB_TIMEOUT_SECONDS} from './platform/cloudTasksJobQueue';
 import {createApi} from './platform/createApi';
+import {isAccountDeleted, skipDeletedAccounts} from './platform/deletionMarker';
 import {dispatchDueJobs} from './platform/dispatchDueJobs';
 import {executeJob, type Job} from './platform/jobs';
 import {SECRETS_NAME} from './platform/settings';
@@ -31,7 +32,9 @@ export function createFunctions(
   {secrets, minBackoffSeconds}: DeploymentOptions = PRODUCTION_OPTIONS,
 ): object {
   const modules = createModules(services);
-  const jobHandlers = modules.flatMap(module => module.jobHandlers ?? []);
+  const jobHandlers = modules
+    .flatMap(module => module.jobHandlers ?? [])
+    .map(handler => skipDeletedAccounts(services.firestore, handler));
   const dueJobSources = modules.flatMap(module => module.dueJobSources ?? []);
   const deletionHandlers = modules.flatMap(module => module.deletionHandlers ?? []);
 
@@ -66,8 +69,11 @@ export function createFunctions(
           memory: '512MiB',
           retry: true,
         },
-        ({params}) =>
-          Promise.all(handlers.map(({handle}) => handle(params.ownerId, params.recordId))),
+        async ({params: {ownerId, recordId}}) => {
+          if (!(await isAccountDeleted(services.firestore, ownerId))) {
+            await Promise.all(handlers.map(({handle}) => handle(ownerId, recordId)));
+          }
+        },
       ),
     ),
   };

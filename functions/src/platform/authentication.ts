@@ -1,5 +1,7 @@
 import type {Request, RequestHandler, Response} from 'express';
 import type {Auth, DecodedIdToken} from 'firebase-admin/auth';
+import {SECOND_MS} from '../../../core/time/durations';
+import {assertAccountActive, getDeletionMarkerRef} from './deletionMarker';
 import type {PlatformServices} from './featureModule';
 import {HttpError} from './http';
 
@@ -13,9 +15,22 @@ export async function verifyBearerToken(auth: Auth, request: Request): Promise<D
   });
 }
 
-export function requireOwner({auth}: Pick<PlatformServices, 'auth'>): RequestHandler {
+export function requireOwner({
+  auth,
+  firestore,
+}: Pick<PlatformServices, 'auth' | 'firestore'>): RequestHandler {
   return async (request, response, next) => {
-    response.locals.token = await verifyBearerToken(auth, request);
+    const token = await verifyBearerToken(auth, request);
+    // The browser extension signs in with its own uid and an `ownerId` claim.
+    if ('ownerId' in token) {
+      throw new HttpError(
+        403,
+        'forbidden',
+        'A token with an ownerId claim cannot call this route.',
+      );
+    }
+    assertAccountActive(await getDeletionMarkerRef(firestore, token.uid).get());
+    response.locals.token = token;
     next();
   };
 }
@@ -23,4 +38,9 @@ export function requireOwner({auth}: Pick<PlatformServices, 'auth'>): RequestHan
 /** Returns the uid that `requireOwner` verified. No route takes an owner id from its input. */
 export function getOwnerId(response: Response): string {
   return (response.locals.token as DecodedIdToken).uid;
+}
+
+/** Returns when the caller last presented a credential. Refreshing the ID token does not change it. */
+export function getAuthenticatedAt(response: Response): number {
+  return (response.locals.token as DecodedIdToken).auth_time * SECOND_MS;
 }

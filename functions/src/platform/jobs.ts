@@ -27,6 +27,8 @@ export interface JobQueue {
 export interface JobHandler {
   name: string;
   handle: (job: Job) => Promise<void>;
+  /** Only such a handler runs while the account has a deletion marker. */
+  isAccountDeletionStep?: boolean;
 }
 
 export function defineJob<Payload>(name: string, queue: QueueName = 'runJob'): JobType<Payload> {

@@ -16,6 +16,7 @@ import {
 } from '../../../core/records/collections';
 import {planMutations, TOMBSTONES} from '../../../core/records/planMutations';
 import {formatRecordKey, type RecordKey, type Write} from '../../../core/records/writes';
+import {assertAccountActive, getDeletionMarkerRef} from './deletionMarker';
 
 function createConverter<Stored extends object>(): FirestoreDataConverter<Stored> {
   return {
@@ -75,13 +76,17 @@ export async function hasTombstone(
   return snapshot.exists;
 }
 
-/** Adds `writes` to `transaction`. It reads, so call it before the transaction's other writes. */
+/**
+ * Adds `writes` to `transaction`, or throws when the account is being deleted. It reads, so call it
+ * once, before the transaction's other writes.
+ */
 export async function stageWrites(
   firestore: Firestore,
   transaction: Transaction,
   ownerId: string,
   writes: Write[],
 ): Promise<void> {
+  assertAccountActive(await transaction.get(getDeletionMarkerRef(firestore, ownerId)));
   const mutations = await planMutations(ownerId, writes, async path => {
     const snapshot = await transaction.get(
       firestore.doc(path).withConverter(createConverter<AnyRecord>()),
