@@ -3,12 +3,15 @@ rules_version = '2';
 // A path without a rule is closed to clients.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // The browser extension signs in with its own uid and an `ownerId` claim, and owns nothing.
     function isOwner(uid) {
-      return request.auth != null && request.auth.uid == uid;
+      return request.auth != null && request.auth.uid == uid && !('ownerId' in request.auth.token);
     }
 
+    // An ID token stays valid for up to an hour after its account has been deleted.
     function canWrite(uid) {
-      return isOwner(uid);
+      return isOwner(uid)
+        && !exists(/databases/$(database)/documents/users/$(uid)/deletionMarkers/account);
     }
 
     // A record carries its own id, and the server time that delta listeners query by.
@@ -279,7 +282,37 @@ service cloud.firestore {
       allow read: if isOwner(uid);
     }
 
+    // Only the server assigns `slug` and `url`. A card cannot be deleted, so they never change.
     match /users/{uid}/cards/{id} {
+      function isValidCard(card) {
+        let fields = card.fields;
+        return card.public is bool
+          && isOptionalText(card.photoUrl, 200)
+          && fields.keys().hasOnly(['name', 'title', 'company', 'bio', 'emails', 'phones', 'links'])
+          && isText(fields.name, 200)
+          && isText(fields.title, 100)
+          && isText(fields.company, 100)
+          && isText(fields.bio, 300)
+          && isTextList(fields.emails, 3, 254)
+          && isTextList(fields.phones, 3, 20)
+          && isTextList(fields.links, 6, 200);
+      }
+
+      allow read: if isOwner(uid);
+      allow create: if canSave(uid, id)
+        && id == 'card'
+        && hasOnlyFields(['ownerId', 'slug', 'url', 'fields', 'photoUrl', 'public'])
+        && request.resource.data.ownerId == uid
+        && request.resource.data.slug == null
+        && request.resource.data.url == null
+        && isValidCard(request.resource.data);
+      allow update: if canSave(uid, id)
+        && changesOnlyFields(['fields', 'photoUrl', 'public'])
+        && isValidCard(request.resource.data);
+    }
+
+    // The owner's other phones listen for the marker, and erase their copies.
+    match /users/{uid}/deletionMarkers/{id} {
       allow read: if isOwner(uid);
     }
 
