@@ -1,3 +1,7 @@
 export function createFakeImportServices() {
-  return {};
+  return {
+    authorizeInBrowser: jest.fn(
+      async (_url: string): Promise<string | null> => 'afterword://oauth?state=state-1&code=code-1',
+    ),
+  };
 }

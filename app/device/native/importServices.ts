@@ -1,5 +1,21 @@
+import {Linking} from 'react-native';
+import {AUTHORIZATION_LINK} from '../../../core/providers/authorizationLink';
 import type {ImportDeviceServices} from '../importServices';
 
 export function createImportServices(): ImportDeviceServices {
-  return {};
+  let resolveAuthorization: ((link: string | null) => void) | undefined;
+  Linking.addEventListener('url', ({url}) => {
+    if (url.startsWith(AUTHORIZATION_LINK)) {
+      resolveAuthorization?.(url);
+    }
+  });
+
+  return {
+    authorizeInBrowser: url =>
+      new Promise((resolve, reject) => {
+        resolveAuthorization?.(null);
+        resolveAuthorization = resolve;
+        Linking.openURL(url).catch(reject);
+      }),
+  };
 }

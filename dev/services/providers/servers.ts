@@ -1,5 +1,24 @@
-import type {LoopbackServer} from '../loopbackServer';
+import express from 'express';
+import type {Provider} from '../../../core/providers/types';
+import {PORTS} from '../../addresses';
+import {type LoopbackServer, startLoopbackServer} from '../loopbackServer';
+import {FakeOAuthServer} from './fakeOAuthServer';
+
+export interface FakeProviderServer extends LoopbackServer {
+  oauth: Record<Provider, FakeOAuthServer>;
+}
+
+export async function startFakeProviderServer(port?: number): Promise<FakeProviderServer> {
+  const oauth = {
+    google: new FakeOAuthServer('google'),
+    microsoft: new FakeOAuthServer('microsoft'),
+  };
+  const app = express()
+    .use('/google', oauth.google.router)
+    .use('/microsoft', oauth.microsoft.router);
+  return {...(await startLoopbackServer(app, port)), oauth};
+}
 
 export async function startProviderServers(): Promise<LoopbackServer[]> {
-  return [];
+  return [await startFakeProviderServer(PORTS.providers)];
 }
