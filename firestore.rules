@@ -61,11 +61,12 @@ service cloud.firestore {
       return value is map && value.size() <= maxKeyCount;
     }
 
-    // `plan` and `role` are not listed, so only the server writes them.
+    // `plan`, `role` and `lastCadenceCheck` are not listed, so only the server writes them.
     match /users/{uid} {
       function getUserFields() {
         return ['name', 'locales', 'timezone', 'isTimezoneAutomatic', 'phoneRegion', 'theme',
-          'isOnboarded', 'weeklyEmail', 'dailyReminderAt', 'weeklyEmailAt'];
+          'isOnboarded', 'language', 'notificationSubscriptions', 'weeklyEmail', 'dailyReminderAt',
+          'weeklyEmailAt'];
       }
 
       function isValidUser(user) {
@@ -172,14 +173,18 @@ service cloud.firestore {
       }
     }
 
+    function isIntInRange(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
     match /users/{uid}/contacts/{id} {
       function isValidContact(contact) {
         return hasOnlyFields(['ownerId', 'name', 'photoUrl', 'emails', 'phones', 'company', 'title',
             'profileUrl', 'tags', 'notes', 'circle', 'cadenceDays', 'lastTouchAt', 'snoozedUntil',
-            'source', 'createdAt', 'deletedAt', 'mergedIntoId'])
+            'source', 'createdAt', 'deletedAt', 'purgeAt', 'mergedIntoId'])
           && contact.ownerId == uid
           && isText(contact.name, 200)
-          && isOptionalText(contact.photoUrl, 200)
+          && (contact.photoUrl == null || contact.photoUrl.matches('photos/[A-Za-z0-9_-]{1,128}'))
           && isTextList(contact.emails, 50, 254)
           && isTextList(contact.phones, 50, 20)
           && isOptionalText(contact.company, 200)
@@ -188,12 +193,13 @@ service cloud.firestore {
           && isTextList(contact.tags, 100, 60)
           && isText(contact.notes, 20000)
           && contact.circle in [null, 1, 2, 3, 4, 5]
-          && isOptionalInt(contact.cadenceDays)
+          && (contact.cadenceDays == null || isIntInRange(contact.cadenceDays, 1, 3650))
           && isOptionalInt(contact.lastTouchAt)
           && isOptionalInt(contact.snoozedUntil)
           && contact.source in ['manual', 'import', 'extension', 'bot', 'event']
           && contact.createdAt is int
           && isOptionalInt(contact.deletedAt)
+          && isOptionalInt(contact.get('purgeAt', null))
           && isOptionalId(contact.mergedIntoId);
       }
 
@@ -215,20 +221,44 @@ service cloud.firestore {
 
     match /users/{uid}/photos/{id} {
       allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, id)
+        && hasOnlyFields(['dataUri'])
+        && isText(request.resource.data.dataUri, 700000)
+        && request.resource.data.dataUri.matches('data:image/(jpeg|png|gif|webp);base64,[A-Za-z0-9+/=]+');
+      allow delete: if canWrite(uid);
     }
 
     match /users/{uid}/importantDates/{id} {
       allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, id)
+        && hasOnlyFields(['contactId', 'kind', 'label', 'month', 'day', 'year'])
+        && isId(request.resource.data.contactId)
+        && request.resource.data.kind in ['birthday', 'anniversary', 'custom']
+        && isOptionalText(request.resource.data.label, 100)
+        && isIntInRange(request.resource.data.month, 1, 12)
+        && isIntInRange(request.resource.data.day, 1, 31)
+        && isOptionalInt(request.resource.data.year);
+      allow delete: if canWrite(uid);
     }
 
+    // The server writes captured profiles. The owner writes one to merge contacts or to undo Clear.
     match /users/{uid}/enrichments/{id} {
       allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, id)
+        && hasOnlyFields(['contactId', 'dimensions', 'roleChanges', 'capturedAt'])
+        && request.resource.data.contactId == id
+        && request.resource.data.dimensions.keys().hasOnly(['headline', 'location', 'currentRole',
+          'pastRoles', 'education', 'skills', 'languages', 'certifications', 'volunteering',
+          'publications', 'honors', 'interests', 'summary'])
+        && request.resource.data.roleChanges is list
+        && request.resource.data.capturedAt is int;
+      allow delete: if canWrite(uid);
     }
 
     match /users/{uid}/tasks/{id} {
       function isValidTask(task) {
         return hasOnlyFields(['ownerId', 'title', 'notes', 'priority', 'status', 'dueAt',
-            'hasDueTime', 'remindAt', 'contactId', 'assignee', 'sourceInteractionId',
+            'hasDueTime', 'remindAt', 'reminderDueAt', 'contactId', 'assignee', 'sourceInteractionId',
             'sourceStartMs', 'sourceQuote', 'origin', 'proposed', 'createdAt', 'completedAt'])
           && task.ownerId == uid
           && isText(task.title, 200)
@@ -254,8 +284,12 @@ service cloud.firestore {
       allow delete: if canWrite(uid);
     }
 
+    // Only the server writes notifications. The owner marks them as read.
     match /users/{uid}/notifications/{id} {
       allow read: if isOwner(uid);
+      allow update: if canSave(uid, id)
+        && changesOnlyFields(['readAt'])
+        && isOptionalInt(request.resource.data.readAt);
     }
 
     match /users/{uid}/vocabularyTerms/{id} {
