@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Contact} from '../../core/contacts/types';
+import {usePhoto} from '../hooks/usePhoto';
 import {Avatar} from './Avatar';
 
 export type AvatarSubject = Pick<Contact, 'id' | 'name' | 'photoUrl'>;
@@ -11,5 +12,6 @@ export function ContactAvatar({
   contact: AvatarSubject;
   size?: number;
 }): ReactElement {
-  return <Avatar id={contact.id} name={contact.name} size={size} />;
+  const imageUri = usePhoto(contact.photoUrl);
+  return <Avatar id={contact.id} name={contact.name} size={size} imageUri={imageUri} />;
 }

@@ -1,4 +1,6 @@
-export type Circle = 1 | 2 | 3 | 4 | 5;
+/** From the closest to the most distant. */
+export const CIRCLES = [1, 2, 3, 4, 5] as const;
+export type Circle = (typeof CIRCLES)[number];
 export type ContactSource = 'manual' | 'import' | 'extension' | 'bot' | 'event';
 
 export interface Contact {
@@ -23,6 +25,8 @@ export interface Contact {
   source: ContactSource;
   createdAt: number;
   deletedAt: number | null;
+  /** When the server erases the deleted contact. */
+  purgeAt: number | null;
   mergedIntoId: string | null;
 }
 
@@ -42,6 +46,8 @@ export interface ImportantDate {
   day: number;
   year: number | null;
 }
+
+export type ImportantDateFields = Omit<ImportantDate, 'id' | 'contactId'>;
 
 /** A role, degree, certificate or similar item of a professional profile. */
 export interface ProfileEntry {
@@ -81,7 +87,8 @@ export interface Enrichment {
   capturedAt: number;
 }
 
-export type PingChannel = 'call' | 'message' | 'in_person' | 'other';
+export const PING_CHANNELS = ['call', 'message', 'in_person', 'other'] as const;
+export type PingChannel = (typeof PING_CHANNELS)[number];
 
 export interface Ping {
   id: string;

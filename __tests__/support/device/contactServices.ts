@@ -1,3 +1,5 @@
+export const PHOTO_DATA_URI = 'data:image/jpeg;base64,/9j/4AAQSkZJRg==';
+
 export function createFakeContactServices() {
-  return {};
+  return {pickPhoto: jest.fn(async () => ({status: 'picked', dataUri: PHOTO_DATA_URI}))};
 }
