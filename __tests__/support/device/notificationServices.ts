@@ -1,3 +1,5 @@
+import {FakeReminderScheduler} from '../../../dev/device/fakeReminderScheduler';
+
 export function createFakeNotificationServices() {
-  return {};
+  return {reminderScheduler: new FakeReminderScheduler()};
 }
