@@ -313,7 +313,71 @@ service cloud.firestore {
     }
 
     match /users/{uid}/events/{id} {
+      // Marking an event professional can make its briefing due.
+      function getEventOwnerFields() {
+        return ['notes', 'professional', 'goals', 'customPosition', 'briefingDueAt'];
+      }
+
+      function getLocalEventFields() {
+        return getEventOwnerFields().concat(['title', 'startAt', 'endAt', 'allDay', 'timeZone',
+          'location', 'attendees', 'followUpDueAt']);
+      }
+
+      function getInitialEventState() {
+        return {
+          'ownerId': uid, 'calendarAccountId': null, 'externalId': null, 'status': 'confirmed',
+          'description': '', 'lat': null, 'lng': null, 'briefing': null, 'briefingStartAt': null,
+          'followUpSent': false
+        };
+      }
+
+      function isPosition(position) {
+        return isMap(position, 2)
+          && position.lat is number && math.abs(position.lat) <= 90
+          && position.lng is number && math.abs(position.lng) <= 180;
+      }
+
+      function hasValidOwnerFields(event) {
+        return isText(event.notes, 20000)
+          && event.professional is bool
+          && isText(event.goals, 2000)
+          && (event.customPosition == null || isPosition(event.customPosition))
+          && isOptionalInt(event.briefingDueAt);
+      }
+
+      function isValidLocalEvent(event) {
+        return hasValidOwnerFields(event)
+          && event.calendarAccountId == null
+          && isText(event.title, 200)
+          && event.startAt is int
+          && event.endAt is int
+          && event.endAt >= event.startAt
+          && event.allDay is bool
+          && isText(event.timeZone, 64)
+          && isOptionalText(event.location, 500)
+          && event.attendees is list
+          && event.attendees.size() <= 200
+          && isOptionalInt(event.followUpDueAt);
+      }
+
+      function isNewEvent(event) {
+        let initialState = getInitialEventState();
+        return hasOnlyFields(getLocalEventFields().concat(initialState.keys()))
+          && event.diff(initialState).unchangedKeys().hasAll(initialState.keys());
+      }
+
       allow read: if isOwner(uid);
+      allow create: if canSave(uid, id)
+        && isId(id)
+        && isNewEvent(request.resource.data)
+        && isValidLocalEvent(request.resource.data);
+      allow update: if canSave(uid, id)
+        && ((changesOnlyFields(getEventOwnerFields()) && hasValidOwnerFields(request.resource.data))
+          || (changesOnlyFields(getLocalEventFields()) && isValidLocalEvent(request.resource.data)));
+      allow delete: if canWrite(uid)
+        && (resource == null
+          || resource.data.calendarAccountId == null
+          || resource.data.status == 'cancelled');
     }
 
     // Only the server assigns `slug` and `url`. A card cannot be deleted, so they never change.
