@@ -80,15 +80,19 @@ export async function loadUploadQueue({
     }
   }
 
-  async function sendUpload({fields: {id, ownerId}, path}: Upload): Promise<void> {
+  async function sendUpload({fields: {id, ownerId, kind}, path}: Upload): Promise<void> {
     await writeQueue.waitUntilSent();
     await uploadFile({api, files}, id, path, fraction =>
       dispatch(uploadProgressed({id, changes: {fraction}})),
     );
     await api.request('POST', `/interactions/${id}/submit`);
     await removeUpload(id);
-    await files.moveFile(path, getCachedAudioPath(ownerId, `${id}.${getFileExtension(path)}`));
-    await trimAudioCache(files, ownerId);
+    if (kind === 'note') {
+      await files.deletePath(path);
+    } else {
+      await files.moveFile(path, getCachedAudioPath(ownerId, `${id}.${getFileExtension(path)}`));
+      await trimAudioCache(files, ownerId);
+    }
   }
 
   async function sendNextUpload(): Promise<boolean> {

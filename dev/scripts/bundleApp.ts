@@ -26,7 +26,7 @@ function bundlePlatform(platform: string): void {
       ...['--dev', 'false', '--minify', 'false'],
       ...['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
     ],
-    {stdio: ['ignore', 'ignore', 'inherit']},
+    {stdio: 'inherit'},
   );
   checkSources(`${bundlePath}.map`);
   execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {

@@ -4,6 +4,8 @@ import contacts from './contacts.json';
 import feed from './feed.json';
 import interactions from './interactions.json';
 import languages from './languages.json';
+import legal from './legal.json';
+import regions from './regions.json';
 import recording from './recording.json';
 import settings from './settings.json';
 import sync from './sync.json';
@@ -24,6 +26,8 @@ export const en = {
   ...feed,
   ...interactions,
   ...languages,
+  ...legal,
+  ...regions,
   ...recording,
   ...settings,
   ...sync,
