@@ -1,0 +1,101 @@
+import type {ApiSuccess, File, Message, Update} from '@grammyjs/types';
+import {SECOND_MS} from '../../../../core/time/durations';
+import {
+  createProviderClient,
+  isSameSecret,
+  limitMessageLength,
+  ProviderError,
+} from './providerHttp';
+import type {BotAdapter, BotMessage, MessageContent} from './types';
+
+export interface TelegramSettings {
+  apiUrl: string;
+  botToken: string;
+  botUsername: string;
+  webhookSecret: string;
+}
+
+function joinName(person: {first_name: string; last_name?: string}): string {
+  return `${person.first_name} ${person.last_name ?? ''}`.trim();
+}
+
+function parseContent({text, voice, audio, document, contact, caption}: Message): MessageContent {
+  const file = voice ?? audio ?? document;
+  if (file) {
+    const name = (audio ?? document)?.file_name ?? '';
+    const attachment = {id: file.file_id, name, mimeType: file.mime_type ?? null};
+    return {type: voice ? 'voice' : 'file', attachment, caption};
+  }
+  if (contact) {
+    // The number of a Telegram user is international, but can lack its plus sign.
+    const phone = contact.user_id
+      ? contact.phone_number.replace(/^(?=[1-9]\d+$)/, '+')
+      : contact.phone_number;
+    return {
+      type: 'contacts',
+      contacts: [{name: joinName(contact), phones: [phone], emails: [], vCard: contact.vcard}],
+    };
+  }
+  return text === undefined
+    ? {type: 'unsupported'}
+    : {type: 'text', text: text.replace(/^\/start\s+/, '')};
+}
+
+function parseMessages(body: unknown): BotMessage[] {
+  const {message} = body as Update;
+  if (message?.chat.type !== 'private') {
+    return [];
+  }
+  const {chat, date, forward_origin: origin} = message;
+  return [
+    {
+      channel: 'telegram',
+      // Unlike `update_id`, whose numbering restarts after an idle week, this is never reused.
+      id: `${chat.id}:${message.message_id}`,
+      senderId: String(chat.id),
+      senderName: chat.username ? `@${chat.username}` : joinName(chat),
+      sentAt: date * SECOND_MS,
+      originallySentAt: origin && origin.date * SECOND_MS,
+      content: parseContent(message),
+    },
+  ];
+}
+
+export function createTelegramAdapter({
+  apiUrl,
+  botToken,
+  botUsername,
+  webhookSecret,
+}: TelegramSettings): BotAdapter {
+  const client = createProviderClient({baseURL: apiUrl});
+  return {
+    maxAttachmentByteCount: 20 * 1024 * 1024,
+    parseMessages,
+    buildPairingUrl: code => `https://t.me/${botUsername}?start=${code}`,
+    isAuthentic: request =>
+      isSameSecret(request.get('X-Telegram-Bot-Api-Secret-Token'), webhookSecret),
+    async downloadAttachment(attachmentId) {
+      try {
+        const {data} = await client.post<ApiSuccess<File>>(`/bot${botToken}/getFile`, {
+          file_id: attachmentId,
+        });
+        const download = await client.get<Buffer>(`/file/bot${botToken}/${data.result.file_path}`, {
+          responseType: 'arraybuffer',
+        });
+        return download.data;
+      } catch (error) {
+        if (error instanceof ProviderError && error.reason.includes('file is too big')) {
+          return null;
+        }
+        throw error;
+      }
+    },
+    async sendText(senderId, text) {
+      await client.post(`/bot${botToken}/sendMessage`, {
+        chat_id: senderId,
+        text: limitMessageLength(text),
+        link_preview_options: {is_disabled: true},
+      });
+    },
+  };
+}
