@@ -24,8 +24,8 @@ export interface CalendarAccount {
   externalAccountId: string;
   /** The e-mail address or user name, or the host of an ICS address. */
   label: string;
-  /** The host of a CalDAV server. */
-  serverHost: string | null;
+  /** The address of a CalDAV server. */
+  serverUrl: string | null;
   calendars: CalendarSummary[];
   state: 'active' | 'expired';
   lastSyncAt: number | null;

@@ -51,3 +51,12 @@ export function getMidnight(isoDate: string, timeZone: string): number {
   const [year, month, day] = isoDate.slice(0, 10).split('-').map(Number);
   return new TZDate(year, month - 1, day, timeZone).getTime();
 }
+
+/** Sets `isOwner` on the invitees who have one of `ownerEmails`. */
+export function markOwner(occurrence: Occurrence, ownerEmails: string[]): Occurrence {
+  const emails = ownerEmails.map(email => email.toLowerCase());
+  const invitees = occurrence.invitees.map(invitee =>
+    emails.includes(invitee.email.toLowerCase()) ? {...invitee, isOwner: true} : invitee,
+  );
+  return {...occurrence, invitees};
+}
