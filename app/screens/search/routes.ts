@@ -1,5 +1,10 @@
 import type {ScreenDefinitions} from '../../navigation/screenDefinitions';
+import {SearchScreen} from './SearchScreen';
 
-export type SearchParamList = Record<never, undefined>;
+export type SearchParamList = {
+  Search: {query?: string} | undefined;
+};
 
-export const searchScreens: ScreenDefinitions<SearchParamList> = {};
+export const searchScreens: ScreenDefinitions<SearchParamList> = {
+  Search: {component: SearchScreen, linkPath: 'search'},
+};

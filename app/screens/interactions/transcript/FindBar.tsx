@@ -2,7 +2,8 @@ import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SPACING} from '../../../../core/design/tokens';
 import type {TranscriptSegment} from '../../../../core/interactions/types';
-import {normalizeText} from '../../../../core/text/normalizeText';
+import {matchesClauses, MAX_QUERY_LENGTH, parseQuery} from '../../../../core/search/query';
+import {buildTokenText} from '../../../../core/search/tokens';
 import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/Layout';
@@ -24,13 +25,11 @@ export function FindBar({
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const [matchIndex, setMatchIndex] = useState(0);
-  const normalizedTexts = useMemo(() => segments.map(({text}) => normalizeText(text)), [segments]);
+  const tokenTexts = useMemo(() => segments.map(({text}) => buildTokenText(text)), [segments]);
   const segmentIndexes = useMemo(() => {
-    const normalizedQuery = normalizeText(query.trim());
-    return normalizedQuery
-      ? normalizedTexts.flatMap((text, index) => (text.includes(normalizedQuery) ? index : []))
-      : [];
-  }, [normalizedTexts, query]);
+    const clauses = parseQuery(query);
+    return tokenTexts.flatMap((text, index) => (matchesClauses(text, clauses) ? index : []));
+  }, [tokenTexts, query]);
   const matchCount = segmentIndexes.length;
   const segmentIndex = segmentIndexes.at(matchIndex);
 
@@ -55,6 +54,7 @@ export function FindBar({
           <SearchField
             autoFocus
             placeholder={t('transcript.find')}
+            maxLength={MAX_QUERY_LENGTH}
             value={query}
             onChangeText={changeQuery}
             trailing={

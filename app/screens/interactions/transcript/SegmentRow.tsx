@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADII, SPACING} from '../../../../core/design/tokens';
 import {OWNER_SPEAKER, type TranscriptSegment} from '../../../../core/interactions/types';
+import {quotePhrase} from '../../../../core/search/query';
 import type {Task} from '../../../../core/tasks/types';
 import {findTextRanges} from '../../../../core/text/findTextRanges';
 import {formatOffset} from '../../../../core/time/durations';
@@ -92,7 +93,7 @@ export const SegmentRow = memo(
           </Row>
           <HighlightedText
             text={segment.text}
-            ranges={findTextRanges(segment.text, query || task?.sourceQuote || '')}
+            ranges={findTextRanges(segment.text, query || quotePhrase(task?.sourceQuote ?? ''))}
             style={styles.text}
           />
           {task && (
