@@ -414,6 +414,7 @@ service cloud.firestore {
       allow read: if isOwner(uid);
     }
 
+    // Only the server links and unlinks a channel. Pairing codes and bot chats match no rule.
     match /users/{uid}/channelLinks/{id} {
       allow read: if isOwner(uid);
     }
