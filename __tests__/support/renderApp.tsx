@@ -40,6 +40,10 @@ export function createFakeBackend(
     signUp: jest.fn(),
     signInWithProvider: jest.fn(),
     sendPasswordReset: jest.fn(),
+    listSignInMethods: jest.fn().mockResolvedValue(['password']),
+    reauthenticateWithPassword: jest.fn(),
+    reauthenticateWithProvider: jest.fn(),
+    changePassword: jest.fn(),
     signOut: async () => notifyAccount(null),
   };
   return {auth, api, database, connectAccount: () => ({api, database})};
