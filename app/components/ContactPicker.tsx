@@ -1,20 +1,21 @@
+import partition from 'lodash/partition';
 import xor from 'lodash/xor';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_NAME_LENGTH} from '../../core/account/userWrites';
 import {createContact} from '../../core/contacts/createContact';
 import {buildCreateWrite} from '../../core/records/writes';
-import {normalizeText, splitQuery} from '../../core/text/normalizeText';
-import {useContacts, useUser} from '../hooks/useRecord';
+import {useContactLabels} from '../hooks/useContactLabels';
+import {useContactSearch} from '../hooks/useContactSearch';
+import {useContact, useContacts, useUser} from '../hooks/useRecord';
 import {type SheetHandle, useSheet} from '../hooks/useSheet';
-import {useAppDispatch, useAppSelector} from '../redux/hooks';
-import {selectActiveContacts} from '../redux/selectors/contactSelectors';
+import {useAppDispatch} from '../redux/hooks';
 import {saveWrites} from '../redux/thunks/writeThunks';
 import {AppText} from './AppText';
 import {AvatarStack} from './AvatarStack';
 import {Button} from './Button';
 import {RowGroup} from './Card';
-import {CardList, getRecordKey} from './CardList';
+import {CardList} from './CardList';
 import {CheckMark} from './Checkbox';
 import {ContactAvatar} from './ContactAvatar';
 import {ListRow} from './ListRow';
@@ -32,30 +33,52 @@ interface ContactSelectionProps {
 interface ContactPickerProps extends ContactSelectionProps {
   sheet: SheetHandle;
   title: string;
+  excludedId?: string;
+}
+
+interface PickerRowProps {
+  contactId: string;
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+function PickerRow({contactId, isChecked, onPress}: PickerRowProps): ReactElement | null {
+  const {formatRole} = useContactLabels();
+  const contact = useContact(contactId);
+  return contact ? (
+    <ListRow
+      role="checkbox"
+      aria-checked={isChecked}
+      leading={<ContactAvatar contact={contact} />}
+      title={contact.name}
+      subtitle={formatRole(contact) || contact.emails[0]}
+      subtitleLineCount={1}
+      trailing={<CheckMark isChecked={isChecked} />}
+      onPress={onPress}
+    />
+  ) : null;
 }
 
 function ContactPickerContent({
   sheet,
   selectedIds,
+  excludedId,
   isMultiple,
   onChange,
 }: ContactPickerProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const user = useUser();
-  const contacts = useAppSelector(selectActiveContacts);
   const [query, setQuery] = useState('');
   const [checkedIds, setCheckedIds] = useState(selectedIds);
+  // Contacts that were chosen before, or created here, come first.
+  const [pinnedIds, setPinnedIds] = useState(selectedIds);
+  const matchingIds = useContactSearch(query);
   const newName = query.trim();
   const sections = useMemo(() => {
-    const terms = splitQuery(query);
-    return [
-      {
-        key: 'contacts',
-        items: contacts.filter(({name}) => terms.every(term => normalizeText(name).includes(term))),
-      },
-    ];
-  }, [contacts, query]);
+    const ids = matchingIds.filter(id => id !== excludedId);
+    return [{key: 'contacts', items: partition(ids, id => pinnedIds.includes(id)).flat()}];
+  }, [matchingIds, pinnedIds, excludedId]);
 
   function selectContact(contactId: string): void {
     if (isMultiple) {
@@ -69,6 +92,7 @@ function ContactPickerContent({
     const contact = createContact({ownerId: user.id, name: newName, createdAt: Date.now()});
     dispatch(saveWrites([buildCreateWrite('contacts', contact)]));
     setQuery('');
+    setPinnedIds([...pinnedIds, contact.id]);
     selectContact(contact.id);
   }
 
@@ -91,7 +115,7 @@ function ContactPickerContent({
             />
           </RowGroup>
         )}
-        {contacts.length === 0 && newName === '' && (
+        {sections[0].items.length === 0 && newName === '' && (
           <AppText color="secondary" isCentered>
             {t('contacts.picker.empty')}
           </AppText>
@@ -99,16 +123,12 @@ function ContactPickerContent({
       </ScreenSection>
       <CardList
         sections={sections}
-        getItemKey={getRecordKey}
-        renderItem={contact => (
-          <ListRow
-            role="checkbox"
-            aria-checked={checkedIds.includes(contact.id)}
-            leading={<ContactAvatar contact={contact} />}
-            title={contact.name}
-            subtitle={contact.company}
-            trailing={<CheckMark isChecked={checkedIds.includes(contact.id)} />}
-            onPress={() => selectContact(contact.id)}
+        getItemKey={String}
+        renderItem={id => (
+          <PickerRow
+            contactId={id}
+            isChecked={checkedIds.includes(id)}
+            onPress={() => selectContact(id)}
           />
         )}
       />

@@ -3,7 +3,7 @@ import {emailSchema, nameSchema} from '../account/schemas';
 import {isValidDate} from './importantDates';
 import {CONTACT_LIMITS} from './limits';
 import {parsePhone} from './phones';
-import type {ImportantDateFields} from './types';
+import {PING_CHANNELS, type PingFields} from './types';
 
 // Schema messages are translation keys.
 
@@ -38,9 +38,19 @@ export const webUrlSchema = Joi.string()
 
 export const cadenceDaysSchema = Joi.number().integer().min(1).max(CONTACT_LIMITS.cadenceDays);
 
-export const pingNoteSchema = createTextSchema(CONTACT_LIMITS.pingNoteLength);
+export interface PingFormValues extends PingFields {
+  contactIds: string[];
+  note: string;
+}
 
-export const importantDateSchema = Joi.object<ImportantDateFields>({
+export const pingFormSchema = Joi.object<PingFormValues>({
+  contactIds: Joi.array().min(1),
+  channel: Joi.valid(...PING_CHANNELS),
+  note: createTextSchema(CONTACT_LIMITS.pingNoteLength),
+  at: Joi.number(),
+});
+
+export const importantDateSchema = Joi.object({
   kind: Joi.valid('birthday', 'anniversary', 'custom'),
   label: Joi.when('kind', {
     is: 'custom',

@@ -97,3 +97,5 @@ export interface Ping {
   note: string | null;
   at: number;
 }
+
+export type PingFields = Omit<Ping, 'id' | 'contactId'>;

@@ -1,5 +1,24 @@
+import type {DueJobPayload} from '../platform/dispatchDueJobs';
 import type {FeatureModule, PlatformServices} from '../platform/featureModule';
+import {createJobHandler, defineJob} from '../platform/jobs';
+import {purgeContacts} from './purgeContacts';
 
-export function createContactsModule(_services: PlatformServices): FeatureModule {
-  return {};
+const requestPurgeJob = defineJob<DueJobPayload>('requestContactPurge');
+const purgeContactsJob = defineJob<object>('purgeContacts');
+
+export function createContactsModule({
+  firestore,
+  jobQueue,
+  getNow,
+}: Pick<PlatformServices, 'firestore' | 'jobQueue' | 'getNow'>): FeatureModule {
+  return {
+    dueJobSources: [{collection: 'contacts', dueField: 'purgeAt', job: requestPurgeJob}],
+    jobHandlers: [
+      // Contacts that were deleted together share `dueAt`, and so one scan of the account.
+      createJobHandler(requestPurgeJob, (ownerId, {dueAt}) =>
+        jobQueue.enqueue(purgeContactsJob, ownerId, {}, String(dueAt)),
+      ),
+      createJobHandler(purgeContactsJob, ownerId => purgeContacts(firestore, ownerId, getNow())),
+    ],
+  };
 }
