@@ -7,7 +7,7 @@ import {PING_CHANNELS, type PingFields} from './types';
 
 // Schema messages are translation keys.
 
-function createTextSchema(maxLength: number): Joi.StringSchema {
+export function createTextSchema(maxLength: number): Joi.StringSchema {
   return Joi.string().trim().allow('').max(maxLength).messages({'*': 'validation.tooLong'});
 }
 

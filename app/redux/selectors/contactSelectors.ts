@@ -67,14 +67,24 @@ const selectSortedEntries = createSelector(
   LATEST_RESULT_ONLY,
 );
 
+function hasSameItems(a: unknown[], b: unknown[]): boolean {
+  return a.length === b.length && a.every((item, index) => item === b[index]);
+}
+
+/** Keeps its identity while the rows and their order are unchanged. */
 export const selectFilteredEntries = createSelector(
   selectSortedEntries,
   selectContactMap,
   (_state: RootState, _sortOrder: ContactSortOrder, filter: ContactFilter) => filter,
   selectNow,
   filterEntries,
-  LATEST_RESULT_ONLY,
+  {...LATEST_RESULT_ONLY, memoizeOptions: {resultEqualityCheck: hasSameItems}},
 );
+
+export function selectIsOverdue(state: RootState, contactId: string): boolean {
+  const contact = selectRecord(state, 'contacts', contactId);
+  return contact !== undefined && isCadenceOverdue(contact, selectNow(state));
+}
 
 export const selectOverdueCount = createSelector(
   selectUndeletedContacts,

@@ -1,51 +1,107 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CardList, getRecordKey} from '../../components/CardList';
-import {ContactAvatar} from '../../components/ContactAvatar';
+import {type ContactFilter, EMPTY_CONTACT_FILTER} from '../../../core/contacts/contactFilters';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {TabHeader} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
-import {ListRow} from '../../components/ListRow';
-import {Screen} from '../../components/Screen';
+import {Screen, ScreenSection} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {ListSkeleton} from '../../components/Skeleton';
 import {useAppSelector} from '../../redux/hooks';
-import {selectActiveContacts} from '../../redux/selectors/contactSelectors';
+import {selectContactEntries, selectDeletedContacts} from '../../redux/selectors/contactSelectors';
+import {selectIsLoaded} from '../../redux/selectors/recordSelectors';
+import {CirclesView} from './circles/CirclesView';
+import {ContactListView} from './list/ContactListView';
+
+const VIEWS = ['list', 'circles'] as const;
+
+function EmptyContacts(): ReactElement {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const isLoaded = useAppSelector(state => selectIsLoaded(state, 'contacts'));
+  const hasDeletedContacts = useAppSelector(state => selectDeletedContacts(state).length > 0);
+  return isLoaded ? (
+    <EmptyState icon="people" title={t('contacts.emptyTitle')} message={t('contacts.emptyMessage')}>
+      <Button
+        icon="download"
+        label={t('contacts.emptyImport')}
+        onPress={() => navigate('Import')}
+      />
+      <Button
+        variant="tinted"
+        label={t('contacts.emptyAdd')}
+        onPress={() => navigate('ContactEdit')}
+      />
+      {hasDeletedContacts && (
+        <Button
+          variant="plain"
+          label={t('contacts.deleted.title')}
+          onPress={() => navigate('RecentlyDeleted')}
+        />
+      )}
+    </EmptyState>
+  ) : (
+    <ScreenSection>
+      <ListSkeleton />
+    </ScreenSection>
+  );
+}
 
 export function ContactsScreen(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const contacts = useAppSelector(selectActiveContacts);
-  const sections = useMemo(() => [{key: 'contacts', items: contacts}], [contacts]);
-  return (
-    <Screen>
+  const {navigate} = useNavigation();
+  const count = useAppSelector(state => selectContactEntries(state).length);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const [initialFilter, setInitialFilter] = useState(EMPTY_CONTACT_FILTER);
+
+  function showView(nextView: typeof view, filter: Partial<ContactFilter> = {}): void {
+    setInitialFilter({...EMPTY_CONTACT_FILTER, ...filter});
+    setView(nextView);
+  }
+
+  const header = (
+    <>
       <TabHeader
         title={t('navigation.tabs.Contacts')}
-        caption={t('contacts.count', {count: contacts.length})}>
+        caption={count > 0 ? t('contacts.count', {count}) : undefined}>
+        <IconButton
+          icon="download-outline"
+          label={t('contacts.import')}
+          onPress={() => navigate('Import')}
+        />
         <IconButton
           icon="person-add-outline"
           label={t('contacts.add')}
-          onPress={() => navigation.navigate('ContactEdit')}
+          onPress={() => navigate('ContactEdit')}
         />
       </TabHeader>
-      {contacts.length > 0 ? (
-        <CardList
-          sections={sections}
-          getItemKey={getRecordKey}
-          renderItem={contact => (
-            <ListRow
-              leading={<ContactAvatar contact={contact} />}
-              title={contact.name}
-              subtitle={contact.company}
-              onPress={() => navigation.navigate('ContactEdit', {contactId: contact.id})}
-            />
-          )}
-        />
+      {count > 0 && (
+        <ScreenSection>
+          <SegmentedControl
+            options={VIEWS.map(value => ({value, label: t(`contacts.views.${value}`)}))}
+            value={view}
+            onChange={showView}
+          />
+        </ScreenSection>
+      )}
+    </>
+  );
+
+  return (
+    <Screen>
+      {count > 0 && view === 'list' ? (
+        <ContactListView header={header} initialFilter={initialFilter} />
       ) : (
-        <EmptyState
-          icon="people"
-          title={t('contacts.emptyTitle')}
-          message={t('contacts.emptyMessage')}
-        />
+        <>
+          {header}
+          {count > 0 ? (
+            <CirclesView onOpenList={filter => showView('list', filter)} />
+          ) : (
+            <EmptyContacts />
+          )}
+        </>
       )}
     </Screen>
   );
