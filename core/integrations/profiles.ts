@@ -1,12 +1,8 @@
-export const MAX_PROFILE_LIST_LENGTH = 100;
-export const MAX_PROFILE_TEXT_LENGTH = 300;
-export const MAX_PROFILE_SUMMARY_LENGTH = 3000;
-
 const PROFILE_URL =
   /^https:\/\/(?:[a-z]{1,3}\.)?linkedin\.com\/in\/([^/?#\s]{1,400})(?:\/[a-z]{2})?\/?(?:[?#].*)?$/i;
 
 /** A start date, a dash, and an end date or a word such as "Present". */
-const PERIOD_RANGE = /(?:19|20)\d\d[^-–—]{0,6}\s[-–—]\s*(\S.*)$/;
+const PERIOD_RANGE = /(?:19|20)\d\d[^-–—]{0,6}(?:\s-|[–—])\s*(\S.*)$/;
 
 /** Returns the canonical address of a LinkedIn profile's main page, or null for any other page. */
 export function parseProfileUrl(url: string): string | null {

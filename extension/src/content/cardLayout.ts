@@ -53,7 +53,9 @@ export function readCardLayout(page: Document): PageProfile | null {
   const name = readText(topCard.querySelector('h1, h2'));
   const lines = [...topCard.querySelectorAll('p')].filter(line => {
     const text = readText(line);
-    return text && text !== name && !TOP_CARD_DECORATION.test(text);
+    return (
+      text && text !== name && !line.closest('[role="button"]') && !TOP_CARD_DECORATION.test(text)
+    );
   });
   // The location precedes the "Contact info" link.
   const linkIndex = lines.findIndex(

@@ -1,8 +1,8 @@
 import type {DocumentReference, Firestore, Transaction} from 'firebase-admin/firestore';
 import {deriveId} from '../../../../core/records/ids';
-import {buildDeleteWrite, buildSetWrite} from '../../../../core/records/writes';
+import {buildSetWrite} from '../../../../core/records/writes';
 import {getRecordRef, stageWrites} from '../../platform/records';
-import type {ChatKey} from './types';
+import type {BotMessage, ChatKey} from './types';
 
 const BOT_CHATS = 'botChats';
 
@@ -22,41 +22,43 @@ export function getChatRef(
     .doc(deriveId(channel, senderId)) as DocumentReference<BotChat>;
 }
 
+export async function readChat(firestore: Firestore, key: ChatKey): Promise<BotChat | undefined> {
+  return (await getChatRef(firestore, key).get()).data();
+}
+
 export async function listChats(firestore: Firestore, ownerId: string): Promise<BotChat[]> {
   const snapshot = await firestore.collection(BOT_CHATS).where('ownerId', '==', ownerId).get();
   return snapshot.docs.map(document => document.data() as BotChat);
 }
 
-/** Links `chat`, and ends any earlier link that its sender or its owner has on that channel. */
+/** Links the unpaired sender of `message`, in place of the owner's previous chat on its channel. */
 export async function stageChatLink(
   firestore: Firestore,
   transaction: Transaction,
-  chat: BotChat,
-  label: string,
+  ownerId: string,
+  message: BotMessage,
 ): Promise<void> {
-  const {ownerId, channel, senderId, lastMessageAt} = chat;
-  const previousChat = (await transaction.get(getChatRef(firestore, chat))).data();
+  const {channel, senderId, senderName, sentAt} = message;
   const previousLink = (
     await transaction.get(getRecordRef(firestore, ownerId, 'channelLinks', channel))
   ).data();
-
-  if (previousChat && previousChat.ownerId !== ownerId) {
-    await stageWrites(firestore, transaction, previousChat.ownerId, [
-      buildDeleteWrite('channelLinks', channel),
-    ]);
-  }
-  if (previousLink && previousLink.externalId !== senderId) {
-    transaction.delete(getChatRef(firestore, {channel, senderId: previousLink.externalId}));
-  }
   await stageWrites(firestore, transaction, ownerId, [
     buildSetWrite('channelLinks', {
       id: channel,
       ownerId,
       channel,
       externalId: senderId,
-      label,
-      pairedAt: lastMessageAt,
+      label: senderName,
+      pairedAt: sentAt,
     }),
   ]);
-  transaction.set(getChatRef(firestore, chat), chat);
+  if (previousLink) {
+    transaction.delete(getChatRef(firestore, {channel, senderId: previousLink.externalId}));
+  }
+  transaction.create(getChatRef(firestore, message), {
+    ownerId,
+    channel,
+    senderId,
+    lastMessageAt: sentAt,
+  });
 }

@@ -43,10 +43,3 @@ export function isSameSecret(actual: unknown, expected: string): boolean {
   const hash = (text: string): Buffer => createHash('sha256').update(text).digest();
   return typeof actual === 'string' && timingSafeEqual(hash(actual), hash(expected));
 }
-
-/** Limits `text` to `maxLength` UTF-16 code units, without splitting a surrogate pair. */
-export function limitMessageLength(text: string, maxLength: number = 4096): string {
-  return text.length <= maxLength
-    ? text
-    : `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}

@@ -1,12 +1,11 @@
-import type {ApiSuccess, File, Message, Update} from '@grammyjs/types';
+import type {ApiSuccess, Contact, File, Message, Update} from '@grammyjs/types';
+import {formatVCard} from '../../../../core/contacts/formatVCard';
 import {SECOND_MS} from '../../../../core/time/durations';
-import {
-  createProviderClient,
-  isSameSecret,
-  limitMessageLength,
-  ProviderError,
-} from './providerHttp';
+import {limitTextLength} from '../limitTextLength';
+import {createProviderClient, isSameSecret, ProviderError} from './providerHttp';
 import type {BotAdapter, BotMessage, MessageContent} from './types';
+
+const MAX_TEXT_LENGTH = 4096;
 
 export interface TelegramSettings {
   apiUrl: string;
@@ -19,6 +18,18 @@ function joinName(person: {first_name: string; last_name?: string}): string {
   return `${person.first_name} ${person.last_name ?? ''}`.trim();
 }
 
+function formatContact(contact: Contact): string {
+  const {phone_number: number, user_id: userId, vcard = ''} = contact;
+  // The number of a Telegram user is international, but can lack its plus sign.
+  const phone = userId && /^[1-9]\d+$/.test(number) ? `+${number}` : number;
+  // `vcard` holds further fields, and need not repeat the name and the number.
+  const furtherLines = vcard.replace(/^(BEGIN:VCARD|END:VCARD|VERSION:.*)/gim, '').trim();
+  return formatVCard({name: joinName(contact), phones: [phone]}).replace(
+    /^END:VCARD/m,
+    endLine => `${furtherLines}\r\n${endLine}`,
+  );
+}
+
 function parseContent({text, voice, audio, document, contact, caption}: Message): MessageContent {
   const file = voice ?? audio ?? document;
   if (file) {
@@ -27,14 +38,7 @@ function parseContent({text, voice, audio, document, contact, caption}: Message)
     return {type: voice ? 'voice' : 'file', attachment, caption};
   }
   if (contact) {
-    // The number of a Telegram user is international, but can lack its plus sign.
-    const phone = contact.user_id
-      ? contact.phone_number.replace(/^(?=[1-9]\d+$)/, '+')
-      : contact.phone_number;
-    return {
-      type: 'contacts',
-      contacts: [{name: joinName(contact), phones: [phone], emails: [], vCard: contact.vcard}],
-    };
+    return {type: 'contacts', vCards: formatContact(contact)};
   }
   return text === undefined
     ? {type: 'unsupported'}
@@ -93,7 +97,7 @@ export function createTelegramAdapter({
     async sendText(senderId, text) {
       await client.post(`/bot${botToken}/sendMessage`, {
         chat_id: senderId,
-        text: limitMessageLength(text),
+        text: limitTextLength(text, MAX_TEXT_LENGTH),
         link_preview_options: {is_disabled: true},
       });
     },

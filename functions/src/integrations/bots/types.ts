@@ -14,21 +14,16 @@ export interface Attachment {
   mimeType: string | null;
 }
 
-export interface SharedContact {
-  name: string;
-  phones: string[];
-  emails: string[];
-  company?: string;
-  title?: string;
-  /** `YYYY-MM-DD` */
-  birthday?: string;
-  vCard?: string;
+export interface AttachmentContent {
+  type: 'voice' | 'file';
+  attachment: Attachment;
+  caption?: string;
 }
 
 export type MessageContent =
   | {type: 'text'; text: string}
-  | {type: 'voice' | 'file'; attachment: Attachment; caption?: string}
-  | {type: 'contacts'; contacts: SharedContact[]}
+  | AttachmentContent
+  | {type: 'contacts'; vCards: string}
   | {type: 'senderChange'; previousSenderId: string}
   | {type: 'unsupported'};
 

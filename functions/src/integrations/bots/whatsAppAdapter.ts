@@ -1,17 +1,14 @@
 import {createHmac} from 'node:crypto';
 import {DAY_MS, MINUTE_MS} from '../../../../core/time/durations';
-import {
-  createProviderClient,
-  isSameSecret,
-  limitMessageLength,
-  ProviderError,
-} from './providerHttp';
+import {limitTextLength} from '../limitTextLength';
+import {createProviderClient, isSameSecret, ProviderError} from './providerHttp';
 import type {BotAdapter} from './types';
 import {parseWhatsAppMessages} from './whatsAppMessages';
 
 /** Ends early, because WhatsApp can accept a text just after the 24 hours and then drop it. */
 const FREE_FORM_WINDOW_MS = DAY_MS - 15 * MINUTE_MS;
 const WINDOW_CLOSED_CODE = '131047';
+const MAX_TEXT_LENGTH = 4096;
 /** A template's body, with its parameter, holds 1,024 characters. */
 const MAX_PARAMETER_LENGTH = 800;
 const MAX_ATTACHMENT_BYTE_COUNT = 100 * 1024 * 1024;
@@ -46,7 +43,7 @@ export function createWhatsAppAdapter(settings: WhatsAppSettings): BotAdapter {
   function sendTemplate(senderId: string, text: string): Promise<void> {
     // A parameter must not contain line breaks, tabs or runs of spaces.
     const line = text.replace(/\n+/g, ' · ').replace(/\s+/g, ' ');
-    const parameters = [{type: 'text', text: limitMessageLength(line, MAX_PARAMETER_LENGTH)}];
+    const parameters = [{type: 'text', text: limitTextLength(line, MAX_PARAMETER_LENGTH)}];
     return sendMessage(senderId, {
       type: 'template',
       template: {
@@ -86,7 +83,10 @@ export function createWhatsAppAdapter(settings: WhatsAppSettings): BotAdapter {
         return sendTemplate(senderId, text);
       }
       try {
-        await sendMessage(senderId, {type: 'text', text: {body: limitMessageLength(text)}});
+        await sendMessage(senderId, {
+          type: 'text',
+          text: {body: limitTextLength(text, MAX_TEXT_LENGTH)},
+        });
       } catch (error) {
         if (error instanceof ProviderError && error.reason === WINDOW_CLOSED_CODE) {
           return sendTemplate(senderId, text);

@@ -1,5 +1,6 @@
+import {formatVCard} from '../../../../core/contacts/formatVCard';
 import {SECOND_MS} from '../../../../core/time/durations';
-import type {BotMessage, MessageContent, SharedContact} from './types';
+import type {BotMessage, MessageContent} from './types';
 
 interface Media {
   id: string;
@@ -14,6 +15,7 @@ interface ContactCard {
   phones?: {phone?: string; wa_id?: string}[];
   emails?: {email?: string}[];
   org?: {company?: string; title?: string};
+  /** `YYYY-MM-DD` */
   birthday?: string;
 }
 
@@ -40,8 +42,9 @@ interface Change {
   messages?: Message[];
 }
 
-function parseCard({name, phones = [], emails = [], org, birthday}: ContactCard): SharedContact {
-  return {
+function formatCard({name, phones = [], emails = [], org, birthday = ''}: ContactCard): string {
+  const [year, month, day] = birthday.split('-').map(Number);
+  return formatVCard({
     name: name?.formatted_name ?? '',
     phones: phones.flatMap(({phone, wa_id: number}) =>
       number && !phone?.startsWith('+') ? `+${number}` : (phone ?? []),
@@ -49,8 +52,8 @@ function parseCard({name, phones = [], emails = [], org, birthday}: ContactCard)
     emails: emails.flatMap(({email}) => email ?? []),
     company: org?.company,
     title: org?.title,
-    birthday,
-  };
+    importantDates: month && day ? [{kind: 'birthday', label: null, year, month, day}] : [],
+  });
 }
 
 function parseContent({text, audio, document, contacts, system}: Message): MessageContent {
@@ -64,7 +67,7 @@ function parseContent({text, audio, document, contacts, system}: Message): Messa
     return {type: media.voice ? 'voice' : 'file', attachment, caption: media.caption};
   }
   if (contacts) {
-    return {type: 'contacts', contacts: contacts.map(parseCard)};
+    return {type: 'contacts', vCards: contacts.map(formatCard).join('')};
   }
   if (system?.previous_user_id) {
     return {type: 'senderChange', previousSenderId: system.previous_user_id};

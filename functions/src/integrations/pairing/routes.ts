@@ -1,12 +1,10 @@
 import {Router} from 'express';
 import Joi from 'joi';
 import type {Channel, PairingCode} from '../../../../core/integrations/types';
-import {buildDeleteWrite} from '../../../../core/records/writes';
 import {getOwnerId} from '../../platform/authentication';
 import {validateInput, validateRecordId} from '../../platform/http';
-import {getRecordRef, stageWrites} from '../../platform/records';
-import {getChatRef} from '../bots/botChats';
 import type {BotServices} from '../bots/types';
+import {deleteChannelLink} from './deleteChannelLink';
 import {createPairingCode} from './pairingCodes';
 
 export function createPairingRoutes(services: BotServices): Router {
@@ -24,24 +22,11 @@ export function createPairingRoutes(services: BotServices): Router {
   });
 
   routes.delete('/channel-links/:linkId', async (request, response) => {
-    const ownerId = getOwnerId(response);
-    const linkId = validateRecordId(request.params.linkId);
-    await firestore.runTransaction(async transaction => {
-      const link = (
-        await transaction.get(getRecordRef(firestore, ownerId, 'channelLinks', linkId))
-      ).data();
-      if (!link) {
-        return;
-      }
-      await stageWrites(firestore, transaction, ownerId, [
-        buildDeleteWrite('channelLinks', linkId),
-      ]);
-      if (link.channel !== 'extension') {
-        transaction.delete(
-          getChatRef(firestore, {channel: link.channel, senderId: link.externalId}),
-        );
-      }
-    });
+    await deleteChannelLink(
+      firestore,
+      getOwnerId(response),
+      validateRecordId(request.params.linkId),
+    );
     response.json({});
   });
 
