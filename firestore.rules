@@ -77,6 +77,8 @@ service cloud.firestore {
           && isText(user.phoneRegion, 3)
           && user.theme in ['dark', 'light', 'system']
           && user.isOnboarded is bool
+          && isText(user.language, 35)
+          && isTextList(user.notificationSubscriptions, 100, 40)
           && user.weeklyEmail is bool
           && user.dailyReminderAt is int
           && user.weeklyEmailAt is int
@@ -268,6 +270,7 @@ service cloud.firestore {
           && isOptionalInt(task.dueAt)
           && task.hasDueTime is bool
           && isOptionalInt(task.remindAt)
+          && isOptionalInt(task.get('reminderDueAt', null))
           && isOptionalId(task.contactId)
           && task.assignee in ['owner', 'contact']
           && isOptionalId(task.sourceInteractionId)
