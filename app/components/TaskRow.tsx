@@ -2,57 +2,66 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {SPACING} from '../../core/design/tokens';
+import {SIZES, SPACING} from '../../core/design/tokens';
 import type {Task} from '../../core/tasks/types';
-import {useFormatters} from '../hooks/useFormatters';
-import {useContact} from '../hooks/useRecord';
+import {useTaskLabels} from '../hooks/useTaskLabels';
 import {useAppDispatch} from '../redux/hooks';
 import {toggleTaskCompletion} from '../redux/thunks/taskThunks';
-import {joinLabels} from '../utils/joinLabels';
-import {Badge} from './Badge';
+import {AppText} from './AppText';
 import {Checkbox} from './Checkbox';
 import {Column, Row} from './Layout';
-import {ListRow} from './ListRow';
+import {PriorityBadge} from './PriorityBadge';
+import {Touchable} from './Touchable';
 
 export const TaskRow = memo(({task}: {task: Task}): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const {formatDay} = useFormatters();
-  const contact = useContact(task.contactId);
+  const {contactLabel, deadlineLabel, isOverdue} = useTaskLabels(task);
   const isDone = task.status === 'done';
   const isImportant = !isDone && (task.priority === 'high' || task.priority === 'urgent');
   return (
-    <Row gap={0} style={styles.row}>
+    <Row style={styles.row}>
       <Checkbox
+        key={task.id}
         label={task.title}
         isChecked={isDone}
         onToggle={() => dispatch(toggleTaskCompletion(task))}
       />
-      <Column isFlexible style={styles.body}>
-        <ListRow
-          title={task.title}
-          titleColor={isDone ? 'secondary' : 'text'}
-          subtitle={joinLabels(
-            contact?.name,
-            task.dueAt === null ? t('tasks.noDeadline') : formatDay(task.dueAt),
-          )}
-          trailing={
-            isImportant && (
-              <Badge
-                label={t(`tasks.priorities.${task.priority}`)}
-                tone={task.priority === 'urgent' ? 'error' : 'warning'}
-              />
-            )
-          }
-          onPress={() => navigation.navigate('TaskEdit', {taskId: task.id})}
-        />
-      </Column>
+      <Touchable
+        onPress={() => navigation.navigate('TaskEdit', {taskId: task.id})}
+        style={styles.body}>
+        <Column gap={0} isFlexible>
+          <AppText
+            variant="strong"
+            color={isDone ? 'secondary' : 'text'}
+            numberOfLines={2}
+            style={isDone && styles.completed}>
+            {task.title}
+          </AppText>
+          <AppText variant="caption" color="secondary" numberOfLines={2}>
+            {contactLabel && `${contactLabel} · `}
+            <AppText variant="caption" color={isOverdue ? 'error' : 'secondary'}>
+              {isDone ? t('tasks.statuses.done') : (deadlineLabel ?? t('tasks.noDeadline'))}
+            </AppText>
+          </AppText>
+        </Column>
+        {isImportant && <PriorityBadge priority={task.priority} />}
+      </Touchable>
     </Row>
   );
 });
 
 const styles = StyleSheet.create({
   row: {paddingLeft: SPACING.card},
-  body: {marginLeft: SPACING.gap - SPACING.card},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    minHeight: SIZES.tile + 2 * SPACING.gap,
+    paddingVertical: SPACING.gap,
+    paddingRight: SPACING.card,
+  },
+  completed: {textDecorationLine: 'line-through'},
 });

@@ -1,5 +1,8 @@
 export type ActivityType = 'interaction' | 'ping' | 'task' | 'event' | 'import';
 
+/** `unreviewed` selects the interactions that have proposed tasks. */
+export type FeedFilter = 'all' | 'unreviewed' | ActivityType;
+
 export interface ActivityItem {
   id: string;
   ownerId: string;

@@ -1,4 +1,12 @@
+import memoize from 'lodash/memoize';
 import type {User} from '../account/types';
+
+// Constructing an `Intl.DateTimeFormat` takes milliseconds on Hermes.
+const getDateFormat = memoize(
+  (language: string, options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(language, options),
+  (...parameters) => JSON.stringify(parameters),
+);
 
 /** Formats `at` in the language and the time zone of `user`. */
 export function formatUserDate(
@@ -6,5 +14,5 @@ export function formatUserDate(
   at: number,
   options: Intl.DateTimeFormatOptions,
 ): string {
-  return new Intl.DateTimeFormat(language, {timeZone: timezone, ...options}).format(at);
+  return getDateFormat(language, {timeZone: timezone, ...options}).format(at);
 }

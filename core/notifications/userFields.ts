@@ -1,4 +1,4 @@
-import {TZDate} from '@date-fns/tz';
+import {TZDate, tzOffset} from '@date-fns/tz';
 import {addDays} from 'date-fns/addDays';
 import {set} from 'date-fns/set';
 import {DEFAULT_LANGUAGE} from '../i18n/createTranslator';
@@ -37,7 +37,9 @@ export interface NotificationUserFields extends ScheduleFields {
 }
 
 function getNextLocalHour(hours: number, timezone: string, now: number, weekday?: number): number {
-  let date = set(new TZDate(now, timezone), {hours, minutes: 0, seconds: 0, milliseconds: 0});
+  // The dispatcher calls this for every user, so one user's invalid `timezone` must not stop it.
+  const validTimezone = Number.isNaN(tzOffset(timezone, new Date(now))) ? 'UTC' : timezone;
+  let date = set(new TZDate(now, validTimezone), {hours, minutes: 0, seconds: 0, milliseconds: 0});
   while (date.getTime() <= now || (weekday !== undefined && date.getDay() !== weekday)) {
     date = addDays(date, 1);
   }
@@ -47,6 +49,11 @@ function getNextLocalHour(hours: number, timezone: string, now: number, weekday?
 /** Returns the first 09:00 in `timezone` after `now`. */
 export function getNextDailyReminderAt(timezone: string, now: number): number {
   return getNextLocalHour(DAILY_REMINDER_HOUR, timezone, now);
+}
+
+/** Returns the last 09:00 in `timezone` that is not after `now`. */
+export function getLatestDailyReminderAt(timezone: string, now: number): number {
+  return addDays(new TZDate(getNextDailyReminderAt(timezone, now), timezone), -1).getTime();
 }
 
 /** Returns the first Monday 07:00 in `timezone` after `now`. */

@@ -1,8 +1,12 @@
-export type TaskPriority = 'low' | 'medium' | 'high' | 'urgent';
-export type TaskStatus = 'todo' | 'doing' | 'done';
+export const TASK_PRIORITIES = ['low', 'medium', 'high', 'urgent'] as const;
+export const TASK_STATUSES = ['todo', 'doing', 'done'] as const;
+
+export type TaskPriority = (typeof TASK_PRIORITIES)[number];
+export type TaskStatus = (typeof TASK_STATUSES)[number];
 export type TaskAssignee = 'owner' | 'contact';
 
 export const MAX_TASK_TITLE_LENGTH = 200;
+export const MAX_TASK_NOTES_LENGTH = 20_000;
 
 export interface Task {
   id: string;
@@ -15,6 +19,8 @@ export interface Task {
   dueAt: number | null;
   hasDueTime: boolean;
   remindAt: number | null;
+  /** A copy of `remindAt` that the server's dispatcher clears once it has enqueued the reminder. */
+  reminderDueAt: number | null;
   contactId: string | null;
   assignee: TaskAssignee;
   sourceInteractionId: string | null;

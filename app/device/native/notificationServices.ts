@@ -7,6 +7,7 @@ import notifee, {
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
+import escapeHtml from 'lodash/escape';
 import noop from 'lodash/noop';
 import {Platform} from 'react-native';
 import type {LocalReminder} from '../../../core/notifications/localReminders';
@@ -16,6 +17,11 @@ import type {
   ReminderScheduler,
 } from '../notificationServices';
 import {ANDROID_NOTIFICATION_DEFAULTS} from './recordingNotifier';
+
+/** On Android, Notifee reads a title and a body as HTML. */
+function escapeNotificationText(text: string): string {
+  return Platform.OS === 'android' ? escapeHtml(text) : text;
+}
 
 async function scheduleReminder(reminder: LocalReminder, channelName: string): Promise<void> {
   const {id, kind, title, body, link, at} = reminder;
@@ -30,8 +36,8 @@ async function scheduleReminder(reminder: LocalReminder, channelName: string): P
   await notifee.createTriggerNotification(
     {
       id,
-      title,
-      body,
+      title: escapeNotificationText(title),
+      body: escapeNotificationText(body),
       data: {link, reminder: JSON.stringify(reminder)},
       android: {...ANDROID_NOTIFICATION_DEFAULTS, channelId},
       ios: {sound: 'default', threadId: kind},

@@ -1,7 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
-import {isTaskOpen} from '../../../core/tasks/taskWrites';
+import {sortTasks} from '../../../core/tasks/taskGroups';
+import {isTaskOpen, isTaskOverdue} from '../../../core/tasks/taskWrites';
 import type {Task} from '../../../core/tasks/types';
+import {selectNow} from '../slices/environmentSlice';
 import type {RootState} from '../store';
 import {createListSelector} from './recordSelectors';
 
@@ -9,15 +11,21 @@ const NO_TASKS: Task[] = [];
 
 export const selectTasks = createListSelector('tasks');
 
-/** Accepted, unfinished tasks by deadline; those without one come last. */
-export const selectOpenTasks = createSelector(selectTasks, tasks =>
-  tasks
-    .filter(isTaskOpen)
-    .sort((a, b) => (a.dueAt ?? Number.MAX_VALUE) - (b.dueAt ?? Number.MAX_VALUE)),
+export const selectSortedTasks = createSelector(selectTasks, sortTasks);
+
+export const selectOpenTasks = createSelector(selectTasks, tasks => tasks.filter(isTaskOpen));
+
+export const selectOverdueTaskCount = createSelector(
+  selectOpenTasks,
+  selectNow,
+  (tasks, now) => tasks.filter(task => isTaskOverdue(task, now)).length,
 );
 
 const selectTasksByInteraction = createSelector(selectTasks, tasks =>
-  groupBy(tasks, task => task.sourceInteractionId),
+  groupBy(
+    tasks.filter(task => task.sourceInteractionId !== null),
+    'sourceInteractionId',
+  ),
 );
 
 export function selectInteractionTasks(state: RootState, interactionId: string): Task[] {

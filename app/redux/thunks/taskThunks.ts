@@ -1,46 +1,100 @@
-import {buildCreateWrite, buildDeleteWrite} from '../../../core/records/writes';
+import chunk from 'lodash/chunk';
+import pick from 'lodash/pick';
+import {formatTasksIcs, isTaskExportable} from '../../../core/tasks/formatTasksIcs';
 import {
+  buildDeadlineTimezoneWrites,
   buildTaskAcceptanceWrites,
-  buildTaskCompletionWrites,
-  buildTaskReopenWrites,
+  buildTaskCreationWrites,
+  buildTaskDeletionWrites,
+  buildTaskUpdateWrites,
 } from '../../../core/tasks/taskWrites';
 import type {Task} from '../../../core/tasks/types';
+import {selectTasks} from '../selectors/taskSelectors';
 import type {AppThunk} from '../store';
-import {saveUndoableWrites, saveWrites} from './writeThunks';
+import {shareTextFile} from './shareThunks';
+import {saveUndoableWrites, saveWrites, type WriteSource} from './writeThunks';
 
-export function toggleTaskCompletion(task: Task): AppThunk {
+const MAX_OPERATION_WRITE_COUNT = 200;
+
+export function addTask(task: Task): AppThunk {
+  return (dispatch, _getState, {messages}) => {
+    dispatch(saveWrites(buildTaskCreationWrites(task, Date.now())));
+    messages.showToast({text: messages.t('tasks.added')});
+  };
+}
+
+/** Offers Undo when `changes` complete the task. */
+export function updateTask(task: Task, changes: Partial<Task>): AppThunk {
+  function createWriteSource(fields: Partial<Task>): WriteSource {
+    return records => buildTaskUpdateWrites(records, task.id, fields, Date.now());
+  }
+
   return (dispatch, _getState, {device, messages}) => {
-    const {status} = task;
-    if (status === 'done') {
-      dispatch(saveWrites(records => buildTaskReopenWrites(records, task, 'todo')));
+    if (changes.status !== 'done') {
+      dispatch(saveWrites(createWriteSource(changes)));
       return;
     }
     device.playHaptic('success');
     dispatch(
       saveUndoableWrites(
-        buildTaskCompletionWrites(task, Date.now()),
-        records => buildTaskReopenWrites(records, task, status),
+        createWriteSource(changes),
+        createWriteSource(pick(task, 'status')),
         messages.t('tasks.completed'),
       ),
     );
   };
 }
 
+export function toggleTaskCompletion(task: Task): AppThunk {
+  return updateTask(task, {status: task.status === 'done' ? 'todo' : 'done'});
+}
+
 export function acceptTasks(tasks: Task[]): AppThunk {
   return (dispatch, _getState, {device}) => {
     device.playHaptic('success');
-    dispatch(saveWrites(tasks.flatMap(buildTaskAcceptanceWrites)));
+    dispatch(saveWrites(tasks.flatMap(task => buildTaskAcceptanceWrites(task, Date.now()))));
   };
 }
 
-export function rejectTask(task: Task): AppThunk {
+/** Also rejects a proposed task. */
+export function deleteTask(task: Task): AppThunk {
   return (dispatch, _getState, {messages}) => {
     dispatch(
       saveUndoableWrites(
-        [buildDeleteWrite('tasks', task.id)],
-        [buildCreateWrite('tasks', task)],
-        messages.t('tasks.rejected'),
+        buildTaskDeletionWrites(task),
+        () => buildTaskCreationWrites(task, Date.now()),
+        messages.t(task.proposed ? 'tasks.rejected' : 'tasks.deleted'),
       ),
+    );
+  };
+}
+
+export function moveDeadlinesToTimezone(previousZone: string, nextZone: string): AppThunk {
+  return (dispatch, getState) => {
+    const writes = buildDeadlineTimezoneWrites(
+      selectTasks(getState()),
+      previousZone,
+      nextZone,
+      Date.now(),
+    );
+    chunk(writes, MAX_OPERATION_WRITE_COUNT).forEach(batch => dispatch(saveWrites(batch)));
+  };
+}
+
+export function exportTasks(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {messages}) => {
+    const tasks = selectTasks(getState());
+    if (!tasks.some(isTaskExportable)) {
+      messages.showToast({text: messages.t('tasks.export.empty')});
+      return;
+    }
+    await dispatch(
+      shareTextFile({
+        baseName: messages.t('tasks.export.fileName'),
+        extension: 'ics',
+        mimeType: 'text/calendar',
+        text: formatTasksIcs(tasks, Date.now()),
+      }),
     );
   };
 }

@@ -7,6 +7,7 @@ import type {SheetHandle} from '../../hooks/useSheet';
 const ACTIONS = [
   {screen: 'Record', icon: 'mic', tone: 'error'},
   {screen: 'Upload', icon: 'cloud-upload', tone: 'primary'},
+  {screen: 'AddNotes', icon: 'document-text', tone: 'primary'},
   {screen: 'ContactEdit', icon: 'person-add', tone: 'accent'},
   {screen: 'Ping', icon: 'hand-left', tone: 'success'},
   {screen: 'TaskEdit', icon: 'checkbox', tone: 'warning'},

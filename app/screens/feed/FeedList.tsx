@@ -1,55 +1,34 @@
-import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
+import {memo, type ReactElement, useState} from 'react';
+import type {FeedFilter} from '../../../core/feed/types';
 import {CardList, getRecordKey} from '../../components/CardList';
-import {EmptyState} from '../../components/EmptyState';
-import {ScreenSection} from '../../components/Screen';
-import {ListSkeleton} from '../../components/Skeleton';
-import {useAppSelector} from '../../redux/hooks';
-import {selectIsLoaded} from '../../redux/selectors/recordSelectors';
+import {Column} from '../../components/Layout';
+import {NextEventCard} from '../calendar/NextEventCard';
+import {CadenceSuggestions} from '../contacts/CadenceSuggestions';
+import {FeedFilterBar} from './FeedFilterBar';
+import {FeedPlaceholder} from './FeedPlaceholder';
 import {renderFeedItem} from './feedRows';
 import {useFeedSections} from './useFeedSections';
 
 export const FeedList = memo((): ReactElement => {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const isLoaded = useAppSelector(state => selectIsLoaded(state, 'activityItems'));
-  const {sections, loadNextPage} = useFeedSections();
-
-  if (sections.some(({items}) => items.length > 0)) {
-    return (
-      <CardList
-        sections={sections}
-        getItemKey={getRecordKey}
-        renderItem={renderFeedItem}
-        onEndReached={loadNextPage}
-      />
-    );
-  }
-  if (!isLoaded) {
-    return (
-      <ScreenSection>
-        <ListSkeleton />
-      </ScreenSection>
-    );
-  }
+  const [filter, setFilter] = useState<FeedFilter>('all');
+  const {sections, loadNextPage} = useFeedSections(filter);
+  const hasFilterBar = filter !== 'all' || sections.some(({items}) => items.length > 0);
   return (
-    <EmptyState
-      icon="mic"
-      illustrationSize={240}
-      title={t('feed.emptyTitle')}
-      message={t('feed.emptyMessage')}>
-      <Button
-        icon="mic"
-        label={t('recording.start')}
-        onPress={() => navigation.navigate('Record')}
-      />
-      <Button
-        variant="tinted"
-        label={t('upload.title')}
-        onPress={() => navigation.navigate('Upload')}
-      />
-    </EmptyState>
+    <CardList
+      sections={sections}
+      getItemKey={getRecordKey}
+      renderItem={renderFeedItem}
+      onEndReached={loadNextPage}
+      ListHeaderComponent={
+        <Column>
+          <NextEventCard />
+          <CadenceSuggestions />
+          {hasFilterBar && <FeedFilterBar value={filter} onChange={setFilter} />}
+        </Column>
+      }
+      ListEmptyComponent={
+        <FeedPlaceholder filter={filter} onClearFilter={() => setFilter('all')} />
+      }
+    />
   );
 });

@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../components/Avatar';
 import {FloatingButton} from '../../components/FloatingButton';
 import {TabHeader} from '../../components/Header';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {Touchable} from '../../components/Touchable';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useUser} from '../../hooks/useRecord';
 import {useSheet} from '../../hooks/useSheet';
+import {NotificationBell} from '../notifications/NotificationBell';
 import {CreateActionSheet} from './CreateActionSheet';
 import {FeedList} from './FeedList';
 
@@ -21,6 +23,12 @@ export function FeedScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('navigation.tabs.Feed')} caption={formatLongDay(Date.now())}>
+        <IconButton
+          icon="search"
+          label={t('feed.search')}
+          onPress={() => navigation.navigate('Search')}
+        />
+        <NotificationBell />
         <Touchable
           aria-label={t('settings.title')}
           hitSlop={2}

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {getFirstName} from '../../../core/contacts/names';
 import {SPACING} from '../../../core/design/tokens';
-import {buildUpdateWrite} from '../../../core/records/writes';
 import type {Task} from '../../../core/tasks/types';
 import {formatOffset} from '../../../core/time/durations';
 import {AppText} from '../../components/AppText';
@@ -14,11 +14,10 @@ import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Layout';
 import {Quote} from '../../components/Quote';
 import {Touchable} from '../../components/Touchable';
-import {useFormatters} from '../../hooks/useFormatters';
-import {useContact, useRecord} from '../../hooks/useRecord';
+import {useRecord} from '../../hooks/useRecord';
+import {useTaskLabels} from '../../hooks/useTaskLabels';
 import {useAppDispatch} from '../../redux/hooks';
-import {acceptTasks, rejectTask} from '../../redux/thunks/taskThunks';
-import {saveWrites} from '../../redux/thunks/writeThunks';
+import {acceptTasks, deleteTask, updateTask} from '../../redux/thunks/taskThunks';
 
 export function ProposedTaskCard({
   task,
@@ -30,22 +29,16 @@ export function ProposedTaskCard({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const {formatDay, formatDayAndTime} = useFormatters();
-  const contact = useContact(task.contactId);
+  const {contact, deadlineLabel} = useTaskLabels(task);
   const hasAudio = useRecord('interactions', task.sourceInteractionId)?.kind !== 'note';
-  const {dueAt, sourceQuote, sourceStartMs} = task;
+  const {sourceQuote, sourceStartMs} = task;
   const isOwnerAssigned = task.assignee === 'owner';
   const contactLabel = contact
-    ? t('tasks.contactOwes', {name: contact.name.split(' ')[0]})
+    ? t('tasks.contactOwes', {name: getFirstName(contact)})
     : t('tasks.theyOwe');
-  const formatDeadline = task.hasDueTime ? formatDayAndTime : formatDay;
 
   function toggleAssignee(): void {
-    dispatch(
-      saveWrites([
-        buildUpdateWrite('tasks', task.id, {assignee: isOwnerAssigned ? 'contact' : 'owner'}),
-      ]),
-    );
+    dispatch(updateTask(task, {assignee: isOwnerAssigned ? 'contact' : 'owner'}));
   }
 
   return (
@@ -64,10 +57,7 @@ export function ProposedTaskCard({
         </Touchable>
       )}
       <Row gap={SPACING.small} isWrapping>
-        <Badge
-          tone="warning"
-          label={dueAt === null ? t('tasks.noDeadline') : formatDeadline(dueAt)}
-        />
+        <Badge tone="warning" label={deadlineLabel ?? t('tasks.noDeadline')} />
         <Touchable
           accessibilityHint={t('tasks.switchAssignee')}
           hitSlop={10}
@@ -83,7 +73,7 @@ export function ProposedTaskCard({
             isSmall
             variant="plain"
             label={t('tasks.reject')}
-            onPress={() => dispatch(rejectTask(task))}
+            onPress={() => dispatch(deleteTask(task))}
           />
           <Button isSmall label={t('tasks.accept')} onPress={() => dispatch(acceptTasks([task]))} />
         </Row>

@@ -1,41 +1,119 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Task} from '../../../core/tasks/types';
-import {CardList, getRecordKey} from '../../components/CardList';
+import {filterTasks, isFilterActive, type TaskFilter} from '../../../core/tasks/taskGroups';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {FloatingButton} from '../../components/FloatingButton';
 import {TabHeader} from '../../components/Header';
-import {Screen} from '../../components/Screen';
-import {TaskRow} from '../../components/TaskRow';
-import {useAppSelector} from '../../redux/hooks';
-import {selectOpenTasks} from '../../redux/selectors/taskSelectors';
+import {IconButton} from '../../components/IconButton';
+import {Screen, ScreenSection} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {ListSkeleton} from '../../components/Skeleton';
+import {usePreference} from '../../hooks/usePreference';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {selectIsLoaded} from '../../redux/selectors/recordSelectors';
+import {
+  selectOpenTasks,
+  selectOverdueTaskCount,
+  selectSortedTasks,
+} from '../../redux/selectors/taskSelectors';
+import {exportTasks} from '../../redux/thunks/taskThunks';
+import {joinLabels} from '../../utils/joinLabels';
+import {TaskBoard} from './board/TaskBoard';
+import {TaskCalendar} from './TaskCalendar';
+import {TaskFilterBar} from './TaskFilterBar';
+import {TaskList} from './TaskList';
 
-function renderTask(task: Task): ReactElement {
-  return <TaskRow task={task} />;
-}
+const VIEWS = ['list', 'board', 'calendar'] as const;
 
 export function TasksScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const tasks = useAppSelector(selectOpenTasks);
-  const sections = useMemo(() => [{key: 'open', items: tasks}], [tasks]);
+  const dispatch = useAppDispatch();
+  const [view, setView] = usePreference<(typeof VIEWS)[number]>('taskView', 'list');
+  const [filter, setFilter] = useState<TaskFilter>({});
+  const [selectedDay, setSelectedDay] = useState(Date.now);
+  const isLoaded = useAppSelector(state => selectIsLoaded(state, 'tasks'));
+  const openCount = useAppSelector(selectOpenTasks).length;
+  const overdueCount = useAppSelector(selectOverdueTaskCount);
+  const allTasks = useAppSelector(selectSortedTasks);
+  const tasks = useMemo(() => filterTasks(allTasks, filter), [allTasks, filter]);
+
+  function openNewTask(): void {
+    navigation.navigate('TaskEdit', {
+      contactId: filter.contactId ?? undefined,
+      dueDay: view === 'calendar' ? selectedDay : undefined,
+    });
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (!isLoaded) {
+      return (
+        <ScreenSection>
+          <ListSkeleton />
+        </ScreenSection>
+      );
+    }
+    return isFilterActive(filter) ? (
+      <EmptyState
+        icon="funnel"
+        title={t('tasks.filters.emptyTitle')}
+        message={t('tasks.filters.emptyMessage')}>
+        <Button variant="tinted" label={t('tasks.filters.clear')} onPress={() => setFilter({})} />
+      </EmptyState>
+    ) : (
+      <EmptyState icon="checkbox" title={t('tasks.emptyTitle')} message={t('tasks.emptyMessage')}>
+        <Button icon="add" label={t('tasks.add')} onPress={openNewTask} />
+      </EmptyState>
+    );
+  }
+
+  function renderView(): ReactElement {
+    if (view === 'calendar') {
+      return (
+        <TaskCalendar
+          tasks={tasks}
+          selectedDay={selectedDay}
+          onSelectDay={setSelectedDay}
+          onAddTask={openNewTask}
+        />
+      );
+    }
+    if (tasks.length === 0) {
+      return renderEmptyState();
+    }
+    return view === 'list' ? (
+      <TaskList key={JSON.stringify(filter)} tasks={tasks} />
+    ) : (
+      <TaskBoard tasks={tasks} />
+    );
+  }
+
   return (
     <Screen>
       <TabHeader
         title={t('navigation.tabs.Tasks')}
-        caption={t('tasks.openCount', {count: tasks.length})}
-      />
-      {tasks.length > 0 ? (
-        <CardList sections={sections} getItemKey={getRecordKey} renderItem={renderTask} />
-      ) : (
-        <EmptyState
-          icon="checkbox"
-          title={t('tasks.emptyTitle')}
-          message={t('tasks.emptyMessage')}
+        caption={joinLabels(
+          t('tasks.openCount', {count: openCount}),
+          overdueCount > 0 && t('tasks.overdueCount', {count: overdueCount}),
+        )}>
+        <IconButton
+          icon="share-outline"
+          label={t('tasks.export.action')}
+          onPress={() => dispatch(exportTasks())}
         />
-      )}
-      <FloatingButton label={t('tasks.new')} onPress={() => navigation.navigate('TaskEdit')} />
+      </TabHeader>
+      <ScreenSection>
+        <SegmentedControl
+          options={VIEWS.map(value => ({value, label: t(`tasks.views.${value}`)}))}
+          value={view}
+          onChange={setView}
+        />
+      </ScreenSection>
+      {allTasks.length > 0 && <TaskFilterBar filter={filter} onChange={setFilter} />}
+      {renderView()}
+      <FloatingButton label={t('tasks.new')} onPress={openNewTask} />
     </Screen>
   );
 }

@@ -21,7 +21,8 @@ const RETENTION_MS = 30 * DAY_MS;
 
 export type DeliveryMessage =
   | {channel: Exclude<NotificationChannel, 'inApp'>; notification: NotificationContent}
-  | {channel: 'weeklyEmail'};
+  | {channel: 'weeklyEmail'}
+  | {channel: 'verificationEmail'};
 
 /** The state of one message on one channel. */
 interface Delivery {
