@@ -19,7 +19,7 @@ export function App({runtime}: {runtime: Runtime}): ReactElement {
         <RuntimeContext value={runtime}>
           <I18nextProvider i18n={runtime.i18n}>
             <ThemeProvider>
-              <ErrorBoundary>
+              <ErrorBoundary crashReporter={runtime.device.crashReporter}>
                 <ConfirmProvider>
                   <RootNavigator sessionState={sessionState} />
                 </ConfirmProvider>

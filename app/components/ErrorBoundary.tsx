@@ -1,5 +1,7 @@
 import {Component, type PropsWithChildren, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {CrashReporter} from '../device/accountServices';
+import {reportError} from '../utils/crashReports';
 import {ErrorState} from './EmptyState';
 import {Screen} from './Screen';
 
@@ -20,11 +22,18 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<
+  PropsWithChildren<{crashReporter: CrashReporter}>,
+  ErrorBoundaryState
+> {
   override state: ErrorBoundaryState = {hasError: false};
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return {hasError: true};
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportError(this.props.crashReporter, error);
   }
 
   override render(): ReactNode {

@@ -5,10 +5,11 @@ import {ForgotPasswordScreen} from '../screens/auth/ForgotPasswordScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {SignUpScreen} from '../screens/auth/SignUpScreen';
 import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
-import type {AuthStackParamList} from './types';
+import {LegalScreen} from '../screens/settings/LegalScreen';
+import type {AuthStackParamList, RootStackParamList} from './types';
 import {useNavigationTheme} from './useNavigationTheme';
 
-const Stack = createNativeStackNavigator<AuthStackParamList>();
+const Stack = createNativeStackNavigator<AuthStackParamList & Pick<RootStackParamList, 'Legal'>>();
 
 export function AuthNavigator(): ReactElement {
   return (
@@ -18,6 +19,7 @@ export function AuthNavigator(): ReactElement {
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignUp" component={SignUpScreen} />
         <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

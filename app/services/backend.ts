@@ -9,6 +9,8 @@ export interface Account {
   name: string;
 }
 
+export type SignInMethod = 'password' | SocialProvider;
+
 export interface AuthService {
   /** Calls `listener` once the stored session is known, and after each sign-in and sign-out. */
   subscribe(listener: (account: Account | null) => void): Unsubscribe;
@@ -16,6 +18,11 @@ export interface AuthService {
   signUp(registration: Registration): Promise<void>;
   signInWithProvider(provider: SocialProvider, credential: SocialCredential): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;
+  listSignInMethods(): Promise<SignInMethod[]>;
+  reauthenticateWithPassword(password: string): Promise<void>;
+  reauthenticateWithProvider(provider: SocialProvider, credential: SocialCredential): Promise<void>;
+  /** Requires a recent reauthentication, and signs the account out on other phones. */
+  changePassword(newPassword: string): Promise<void>;
   signOut(): Promise<void>;
 }
 

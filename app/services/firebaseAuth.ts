@@ -2,20 +2,29 @@ import {
   type Auth,
   type AuthCredential,
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   GoogleAuthProvider,
   OAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
   updateProfile,
   type User,
   type UserCredential,
 } from 'firebase/auth';
 import noop from 'lodash/noop';
 import type {SocialCredential, SocialProvider} from '../device/systemServices';
-import type {AuthService} from './backend';
+import type {AuthService, SignInMethod} from './backend';
+
+const SIGN_IN_METHODS: Partial<Record<string, SignInMethod>> = {
+  password: 'password',
+  'google.com': 'google',
+  'apple.com': 'apple',
+};
 
 export async function requireSignedInUser(auth: Auth, ownerId: string): Promise<User> {
   await auth.authStateReady();
@@ -49,6 +58,14 @@ export function createAuthService(auth: Auth): AuthService {
     await nameUpdate;
   }
 
+  async function requireCurrentUser(): Promise<User> {
+    await auth.authStateReady();
+    if (!auth.currentUser) {
+      throw new Error('No user is signed in.');
+    }
+    return auth.currentUser;
+  }
+
   return {
     subscribe: listener =>
       onAuthStateChanged(auth, async () => {
@@ -76,6 +93,24 @@ export function createAuthService(auth: Auth): AuthService {
         }
       }
     },
+    async listSignInMethods() {
+      const {providerData} = await requireCurrentUser();
+      return providerData.flatMap(({providerId}) => SIGN_IN_METHODS[providerId] ?? []);
+    },
+    async reauthenticateWithPassword(password) {
+      const user = await requireCurrentUser();
+      await reauthenticateWithCredential(
+        user,
+        EmailAuthProvider.credential(user.email ?? '', password),
+      );
+    },
+    async reauthenticateWithProvider(provider, credential) {
+      await reauthenticateWithCredential(
+        await requireCurrentUser(),
+        buildCredential(provider, credential),
+      );
+    },
+    changePassword: async newPassword => updatePassword(await requireCurrentUser(), newPassword),
     signOut: () => signOut(auth),
   };
 }

@@ -5,6 +5,7 @@ import {createI18n} from '../i18n/createI18n';
 import type {AuthService, Backend} from '../services/backend';
 import {openSession} from './openSession';
 import {type SessionManager, startSessionManager} from './sessionManager';
+import {watchAccountDeletion} from './watchAccountDeletion';
 
 export interface Runtime {
   device: DeviceServices;
@@ -17,8 +18,8 @@ export interface Runtime {
 export function startRuntime(device: DeviceServices, backend: Backend): Runtime {
   const i18n = createI18n(device.getRegionalSettings().languageTags);
   const messages = {t: i18n.t, showToast};
-  const sessions = startSessionManager(device.storage, backend.auth, account =>
-    openSession(account, device, backend, messages),
+  const sessions = startSessionManager(device.storage, backend.auth, async account =>
+    watchAccountDeletion(await openSession(account, device, backend, messages)),
   );
   return {device, auth: backend.auth, i18n, sessions};
 }

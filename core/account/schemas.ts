@@ -10,6 +10,8 @@ export const emailSchema = Joi.string()
   .pattern(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/)
   .messages({'*': 'validation.email'});
 
+const passwordSchema = Joi.string().required().messages({'*': 'validation.password'});
+
 export const newPasswordSchema = Joi.string()
   .min(8)
   .max(4096)
@@ -33,7 +35,7 @@ export interface Registration extends Credentials {
 
 export const signInSchema = Joi.object<Credentials>({
   email: emailSchema.required(),
-  password: Joi.string().required().messages({'*': 'validation.password'}),
+  password: passwordSchema,
 });
 
 export const signUpSchema = Joi.object<Registration>({
@@ -43,3 +45,39 @@ export const signUpSchema = Joi.object<Registration>({
 });
 
 export const passwordResetSchema = Joi.object<{email: string}>({email: emailSchema.required()});
+
+export const profileSchema = Joi.object<{name: string}>({name: nameSchema});
+
+export interface PasswordChange {
+  currentPassword: string;
+  newPassword: string;
+  repeatedPassword: string;
+}
+
+export const passwordChangeSchema = Joi.object<PasswordChange>({
+  currentPassword: passwordSchema,
+  newPassword: newPasswordSchema
+    .empty('')
+    .invalid(Joi.ref('currentPassword'))
+    .messages({'any.invalid': 'settings.password.unchanged'}),
+  repeatedPassword: Joi.valid(Joi.ref('newPassword')).messages({'*': 'settings.password.mismatch'}),
+});
+
+export interface DeletionConfirmation {
+  confirmation: string;
+  password: string;
+}
+
+export function createDeletionSchema(
+  confirmationWord: string,
+  isPasswordRequired: boolean,
+): Joi.ObjectSchema<DeletionConfirmation> {
+  return Joi.object({
+    confirmation: Joi.string()
+      .trim()
+      .valid(confirmationWord)
+      .insensitive()
+      .messages({'*': 'settings.deletion.wrongWord'}),
+    password: isPasswordRequired ? passwordSchema : Joi.any(),
+  });
+}

@@ -12,16 +12,12 @@ export interface CardFields {
   links: string[];
 }
 
-/** What the owner edits and what a viewer sees. */
-export interface CardContent {
+export interface Card {
+  id: string;
+  ownerId: string;
   fields: CardFields;
   /** `photos/{id}`, as on a contact. */
   photoUrl: string | null;
-}
-
-export interface Card extends CardContent {
-  id: string;
-  ownerId: string;
   /** The server assigns `slug` and `url` together, once. */
   slug: string | null;
   /** The address of the public page. */

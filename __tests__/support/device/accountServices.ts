@@ -1,3 +1,3 @@
 export function createFakeAccountServices() {
-  return {};
+  return {crashReporter: {async sendReport() {}}};
 }

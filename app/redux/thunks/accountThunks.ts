@@ -6,6 +6,8 @@ import {buildCreateWrite, buildUpdateWrite} from '../../../core/records/writes';
 import {selectIsLoaded, selectUser} from '../selectors/recordSelectors';
 import {selectUploadCount} from '../slices/uploadsSlice';
 import type {AppThunk} from '../store';
+import {stopNotifications} from './notificationThunks';
+import {moveDeadlinesToTimezone} from './taskThunks';
 import {saveWrites} from './writeThunks';
 
 export function listSpokenLanguageCodes(languageTags: string[]): string[] {
@@ -36,12 +38,28 @@ export function updateUser(fields: Partial<User>): AppThunk {
   };
 }
 
+function changeTimezone(timezone: string): AppThunk {
+  return (dispatch, getState) => {
+    const user = selectUser(getState());
+    if (user && user.timezone !== timezone) {
+      dispatch(saveWrites(buildTimezoneWrites(user, timezone, Date.now())));
+      dispatch(moveDeadlinesToTimezone(user.timezone, timezone));
+    }
+  };
+}
+
+/** Fixes the account's time zone. With null, it follows the phone's again. */
+export function chooseTimezone(timezone: string | null): AppThunk {
+  return (dispatch, _getState, {device}) => {
+    dispatch(updateUser({isTimezoneAutomatic: timezone === null}));
+    dispatch(changeTimezone(timezone ?? device.getRegionalSettings().timeZone));
+  };
+}
+
 export function followDeviceTimezone(): AppThunk {
   return (dispatch, getState, {device}) => {
-    const user = selectUser(getState());
-    const {timeZone} = device.getRegionalSettings();
-    if (user?.isTimezoneAutomatic && user.timezone !== timeZone) {
-      dispatch(saveWrites(buildTimezoneWrites(user, timeZone, Date.now())));
+    if (selectUser(getState())?.isTimezoneAutomatic) {
+      dispatch(changeTimezone(device.getRegionalSettings().timeZone));
     }
   };
 }
@@ -59,10 +77,17 @@ export function countUnsentWork(): AppThunk<
   };
 }
 
-/** Erases the account's data from this phone, unsent work included, and signs out. */
-export function signOut(): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, {auth, eraseLocalData}) => {
+/** Erases the account's records, recordings and reminders from this phone, unsent work included. */
+export function eraseAccountFromPhone(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {eraseLocalData}) => {
+    await dispatch(stopNotifications());
     await eraseLocalData();
+  };
+}
+
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {auth}) => {
+    await dispatch(eraseAccountFromPhone());
     await auth.signOut();
   };
 }

@@ -9,6 +9,7 @@ import {Notice} from '../../components/Notice';
 import {useRuntime} from '../../context/RuntimeContext';
 import type {AuthScreenProps} from '../../navigation/types';
 import {AuthFooter, AuthLayout} from './AuthLayout';
+import {LegalLinks} from './LegalLinks';
 import {SocialButtons} from './SocialButtons';
 import {useAuthRequest} from './useAuthRequest';
 
@@ -57,6 +58,7 @@ export function SignUpScreen({navigation}: AuthScreenProps<'SignUp'>): ReactElem
         onPress={submitForm}
       />
       <SocialButtons request={request} />
+      <LegalLinks />
       <AuthFooter
         question={t('auth.alreadyRegistered')}
         label={t('auth.signIn')}

@@ -17,6 +17,22 @@ const FEATURES = [
   {name: 'cadence', icon: 'hand-left', tone: 'success'},
 ] as const;
 
+export function FeatureList(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <RowGroup>
+      {FEATURES.map(({name, ...tile}) => (
+        <ListRow
+          key={name}
+          {...tile}
+          title={t(`auth.features.${name}.title`)}
+          subtitle={t(`auth.features.${name}.subtitle`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
 export function WelcomeScreen({navigation}: AuthScreenProps<'Welcome'>): ReactElement {
   const {t} = useTranslation();
   return (
@@ -24,16 +40,7 @@ export function WelcomeScreen({navigation}: AuthScreenProps<'Welcome'>): ReactEl
       <ScrollContent contentContainerStyle={styles.content}>
         <Spacer />
         <BrandHeading title={t('common.appName')} message={t('auth.tagline')} />
-        <RowGroup>
-          {FEATURES.map(({name, ...tile}) => (
-            <ListRow
-              key={name}
-              {...tile}
-              title={t(`auth.features.${name}.title`)}
-              subtitle={t(`auth.features.${name}.subtitle`)}
-            />
-          ))}
-        </RowGroup>
+        <FeatureList />
         <Spacer />
         <Button label={t('auth.getStarted')} onPress={() => navigation.navigate('SignUp')} />
         <Button

@@ -14,6 +14,15 @@ const ERROR_KEYS: Partial<Record<string, ParseKeys>> = {
   'auth/user-disabled': 'auth.errors.disabled',
   'auth/too-many-requests': 'auth.errors.tooManyRequests',
   'auth/network-request-failed': 'common.networkError',
+  network: 'common.networkError',
+};
+
+/** For a signed-in owner, who has entered no email address. */
+export const REAUTHENTICATION_ERROR_KEYS: typeof ERROR_KEYS = {
+  ...ERROR_KEYS,
+  'auth/invalid-credential': 'auth.errors.wrongPassword',
+  'auth/wrong-password': 'auth.errors.wrongPassword',
+  'auth/user-mismatch': 'auth.errors.otherAccount',
 };
 
 export interface AuthRequest {
@@ -24,7 +33,7 @@ export interface AuthRequest {
 }
 
 /** Runs one authentication request at a time, and explains its failure. */
-export function useAuthRequest(): AuthRequest {
+export function useAuthRequest(errorKeys: typeof ERROR_KEYS = ERROR_KEYS): AuthRequest {
   const {t} = useTranslation();
   const [pendingName, setPendingName] = useState<string | null>(null);
   const [errorKey, setErrorKey] = useState<ParseKeys | null>(null);
@@ -38,7 +47,7 @@ export function useAuthRequest(): AuthRequest {
     try {
       await request();
     } catch (error) {
-      setErrorKey(ERROR_KEYS[(error as {code: string}).code] ?? 'common.serverError');
+      setErrorKey(errorKeys[(error as {code: string}).code] ?? 'common.serverError');
     } finally {
       setPendingName(null);
     }

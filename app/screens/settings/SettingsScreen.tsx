@@ -1,56 +1,107 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AUTO_LANGUAGE} from '../../../core/interactions/languages';
-import {Avatar} from '../../components/Avatar';
 import {RowGroup} from '../../components/Card';
 import {StackHeader} from '../../components/Header';
-import {getLanguageName} from '../../components/LanguageList';
 import {ListRow} from '../../components/ListRow';
+import {OwnerAvatar} from '../../components/OwnerAvatar';
 import {Screen, ScrollContent} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
-import {SegmentedControl} from '../../components/SegmentedControl';
 import {useUser} from '../../hooks/useRecord';
 import type {ScreenProps} from '../../navigation/types';
-import {useAppDispatch} from '../../redux/hooks';
-import {updateUser} from '../../redux/thunks/accountThunks';
+import {joinLabels} from '../../utils/joinLabels';
+import {LEGAL_DOCUMENTS, LEGAL_ICONS} from './LegalScreen';
+import {PreferenceSections} from './PreferenceSections';
+import {getTimezoneCity} from './settingOptions';
 import {SignOutRow} from './SignOutRow';
-
-const THEME_MODES = ['dark', 'light', 'system'] as const;
+import {useSignInMethods} from './useSignInMethods';
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElement {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const user = useUser();
-  const languageNames = user.locales.map(code => getLanguageName(code, t)).join(', ');
+  const {name, email, timezone, isTimezoneAutomatic, phoneRegion} = useUser();
+  const hasPassword = useSignInMethods().includes('password');
   return (
     <Screen>
       <StackHeader title={t('settings.title')} />
       <ScrollContent>
         <RowGroup>
           <ListRow
-            leading={<Avatar id={user.id} name={user.name} size={56} />}
-            title={user.name}
-            subtitle={user.email}
+            leading={<OwnerAvatar size={56} />}
+            title={name}
+            subtitle={email}
+            onPress={() => navigation.navigate('Profile')}
           />
         </RowGroup>
-        <SectionHeader title={t('settings.conversations')} />
+        <PreferenceSections />
+
+        <SectionHeader title={t('settings.yourData')} />
         <RowGroup>
           <ListRow
-            icon="language"
-            title={t('settings.languages')}
-            subtitle={languageNames || getLanguageName(AUTO_LANGUAGE, t)}
-            onPress={() => navigation.navigate('SpokenLanguages')}
+            icon="download"
+            title={t('settings.export.label')}
+            subtitle={t('settings.export.hint')}
+            onPress={() => navigation.navigate('Export')}
+          />
+          <ListRow
+            icon="trash-bin"
+            title={t('settings.recentlyDeleted')}
+            subtitle={t('settings.recentlyDeletedHint')}
+            onPress={() => navigation.navigate('RecentlyDeleted')}
           />
         </RowGroup>
-        <SectionHeader title={t('settings.theme')} />
-        <SegmentedControl
-          options={THEME_MODES.map(value => ({value, label: t(`settings.themes.${value}`)}))}
-          value={user.theme}
-          onChange={theme => dispatch(updateUser({theme}))}
-        />
+
+        <SectionHeader title={t('settings.region')} />
+        <RowGroup>
+          <ListRow
+            icon="time"
+            title={t('settings.timezone.title')}
+            subtitle={joinLabels(
+              getTimezoneCity(timezone),
+              isTimezoneAutomatic && t('settings.timezone.automatic'),
+            )}
+            onPress={() => navigation.navigate('Timezone')}
+          />
+          <ListRow
+            icon="call"
+            title={t('settings.phoneRegion.title')}
+            subtitle={t(`regions.${phoneRegion}`, phoneRegion)}
+            onPress={() => navigation.navigate('PhoneRegion')}
+          />
+        </RowGroup>
+
+        <SectionHeader title={t('settings.about.title')} />
+        <RowGroup>
+          {LEGAL_DOCUMENTS.map(document => (
+            <ListRow
+              key={document}
+              icon={LEGAL_ICONS[document]}
+              title={t(`legal.${document}.title`)}
+              onPress={() => navigation.navigate('Legal', {document})}
+            />
+          ))}
+          <ListRow
+            icon="information-circle"
+            title={t('settings.about.label')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+
         <SectionHeader title={t('settings.account')} />
         <RowGroup>
+          {hasPassword && (
+            <ListRow
+              icon="key"
+              title={t('settings.password.title')}
+              onPress={() => navigation.navigate('Password')}
+            />
+          )}
           <SignOutRow />
+          <ListRow
+            icon="trash"
+            tone="error"
+            titleColor="error"
+            title={t('settings.deletion.title')}
+            onPress={() => navigation.navigate('AccountDeletion')}
+          />
         </RowGroup>
       </ScrollContent>
     </Screen>

@@ -1,5 +1,5 @@
 import type {AccountDeviceServices} from '../../../app/device/accountServices';
 
 export function createAccountServices(): AccountDeviceServices {
-  return {};
+  return {crashReporter: {sendReport: async report => console.warn('Crash report', report)}};
 }
