@@ -40,19 +40,22 @@ interface DayCellProps extends Partial<DayMarker>, Pick<MonthGridProps, 'onSelec
   dayStart: number;
   isSelected: boolean;
   isToday: boolean;
+  /** Shows the weekday's initial above the date, for a week strip. */
+  hasWeekday?: boolean;
 }
 
-const DayCell = memo(
+export const DayCell = memo(
   ({
     dayStart,
     isSelected,
     isToday,
+    hasWeekday,
     label,
     tone = 'primary',
     onSelectDay,
   }: DayCellProps): ReactElement => {
     const {colors} = useTheme();
-    const {formatLongDay} = useFormatters();
+    const {formatDate, formatLongDay} = useFormatters();
     const unselectedColor = isToday ? 'primary' : 'text';
     return (
       <Touchable
@@ -61,9 +64,18 @@ const DayCell = memo(
         onPress={() => onSelectDay(dayStart)}
         style={[
           styles.day,
+          hasWeekday && styles.tallDay,
           isToday && {backgroundColor: colors.tint},
           isSelected && {backgroundColor: colors.fill},
         ]}>
+        {hasWeekday && (
+          <AppText
+            variant="caption"
+            color={isSelected ? 'onFill' : 'secondary'}
+            maxFontSizeMultiplier={1.4}>
+            {formatDate(dayStart, {weekday: 'narrow'})}
+          </AppText>
+        )}
         <AppText
           variant="strong"
           color={isSelected ? 'onFill' : unselectedColor}

@@ -62,3 +62,20 @@ test('Retry applies a rejected write again', async () => {
 
   expect(getRecords().tasks.task.status).toBe('done');
 });
+
+test.each([
+  ['To review · 1', ['Coffee']],
+  ['Conversations', ['Coffee', 'Lunch']],
+  ['Pings', []],
+])('the filter %s lists %j', async (filterLabel, expectedTitles) => {
+  const interactions = ['Coffee', 'Lunch'].map(title => buildInteraction({id: title, title}));
+  const activityItems = interactions.map(({id}) => ({id, type: 'interaction', refId: id, at: NOW}));
+  const tasks = [DUE_TASK, buildTask({proposed: true, sourceInteractionId: 'Coffee'})];
+  await renderApp({records: {interactions, activityItems, tasks}});
+
+  await pressButton(filterLabel);
+
+  expect(
+    screen.queryAllByText(/^(Coffee|Lunch|Send the proposal)$/).map(({props}) => props.children),
+  ).toEqual(expectedTitles);
+});

@@ -127,5 +127,7 @@ export async function sendPipelineNotification(
     services,
     user.id,
     buildPipelineNotification(user, interaction, runId, proposalCount),
+    // A bot replies in the chat with the result of its own interactions.
+    interaction.channel.endsWith('_bot') ? ['messaging'] : [],
   );
 }

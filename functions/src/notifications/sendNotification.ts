@@ -1,4 +1,5 @@
-import type {NotificationContent} from '../../../core/notifications/types';
+import difference from 'lodash/difference';
+import type {NotificationChannel, NotificationContent} from '../../../core/notifications/types';
 import {listEnabledChannels} from '../../../core/notifications/userFields';
 import {buildCreateWrite} from '../../../core/records/writes';
 import {DAY_MS} from '../../../core/time/durations';
@@ -31,6 +32,7 @@ export async function sendNotification(
   services: DeliveryServices,
   ownerId: string,
   {id, kind, title, body, link}: NotificationContent,
+  excludedChannels: NotificationChannel[] = [],
 ): Promise<void> {
   const user = await readRecord(services.firestore, ownerId, 'users', ownerId);
   if (!user) {
@@ -38,7 +40,7 @@ export async function sendNotification(
   }
   const notification = {id, kind, title, body, link};
   await Promise.all(
-    listEnabledChannels(user, kind).map(channel =>
+    difference(listEnabledChannels(user, kind), excludedChannels).map(channel =>
       channel === 'inApp'
         ? addToInbox(services, ownerId, notification)
         : enqueueDelivery(services, ownerId, id, {channel, notification}),

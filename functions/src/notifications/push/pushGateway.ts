@@ -1,4 +1,3 @@
-import axios from 'axios';
 import type {NotificationContent} from '../../../../core/notifications/types';
 import {SECOND_MS} from '../../../../core/time/durations';
 
@@ -15,19 +14,28 @@ export interface PushGateway {
   send(userId: string, payload: PushPayload): Promise<void>;
 }
 
-export function createHttpPushGateway(baseURL: string, apiKey?: string): PushGateway {
-  const client = axios.create({
-    baseURL,
-    timeout: REQUEST_TIMEOUT_MS,
-    maxRedirects: 0,
-    headers: apiKey ? {Authorization: `Bearer ${apiKey}`} : {},
-  });
+export function createHttpPushGateway(gatewayUrl: string, apiKey?: string): PushGateway {
+  async function postJson(path: string, body: object): Promise<void> {
+    const {ok, status} = await fetch(gatewayUrl.replace(/\/$/, '') + path, {
+      method: 'POST',
+      headers: {
+        'Content-Type': 'application/json',
+        ...(apiKey && {Authorization: `Bearer ${apiKey}`}),
+      },
+      body: JSON.stringify(body),
+      redirect: 'error',
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    });
+    if (!ok) {
+      throw Object.assign(
+        new Error(`The push gateway responded to ${path} with status ${status}.`),
+        {status},
+      );
+    }
+  }
+
   return {
-    async register(token) {
-      await client.post('/register', {token});
-    },
-    async send(userId, payload) {
-      await client.post('/send', {userId, payload});
-    },
+    register: token => postJson('/register', {token}),
+    send: (userId, payload) => postJson('/send', {userId, payload}),
   };
 }
