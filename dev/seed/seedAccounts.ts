@@ -8,9 +8,17 @@ import {seedInteractions} from './seedInteractions';
 import {seedTasks} from './seedTasks';
 import {seedVocabulary} from './seedVocabulary';
 import {seedCalendar} from './seedCalendar';
+import {seedCard} from './seedCard';
 import {DEMO_LOGIN, EMPTY_LOGIN, type TestLogin} from './testLogins';
 
-const SEED_STEPS = [seedContacts, seedVocabulary, seedInteractions, seedTasks, seedCalendar];
+const SEED_STEPS = [
+  seedContacts,
+  seedVocabulary,
+  seedInteractions,
+  seedTasks,
+  seedCalendar,
+  seedCard,
+];
 
 /** Fills the account with a month of one person's records, dated relative to today. */
 export async function seedDemoRecords(ownerId: string, timezone: string): Promise<void> {
