@@ -11,6 +11,21 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+const ESM_ONLY_PACKAGES = [
+  'iconv-lite',
+  'jschardet',
+  'p-map',
+  // linkedom and its dependencies
+  'linkedom',
+  'boolbase',
+  'css-select',
+  'css-what',
+  'dom[^/]+',
+  'entities',
+  'htmlparser2',
+  'nth-check',
+];
+
 function createNodeProject(displayName, testRegex) {
   return {
     displayName,
@@ -18,7 +33,7 @@ function createNodeProject(displayName, testRegex) {
     testEnvironment: 'node',
     roots: ['<rootDir>/__tests__'],
     transform: {'\\.[jt]s$': '@swc/jest'},
-    transformIgnorePatterns: ['node_modules/(?!p-map/)'],
+    transformIgnorePatterns: [`node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
   };
 }
 

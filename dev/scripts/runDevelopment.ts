@@ -1,7 +1,9 @@
 import {spawn} from 'node:child_process';
 import {mkdir, rm} from 'node:fs/promises';
 import {createServer} from 'vite';
+import {BROWSERS} from '../../extension/manifest';
 import {getFunctionUrl, getLoopbackUrl, HOST, PORTS} from '../addresses';
+import {buildDevExtension} from '../extension/buildDevExtension';
 import {seedTestAccounts} from '../seed/seedAccounts';
 import {TEST_LOGINS} from '../seed/testLogins';
 import {describeRecognizer} from '../services/transcription/recognizer';
@@ -11,7 +13,7 @@ import {exitWithError, stopProcess, waitForTermination} from './processes';
 const DATA_DIRECTORY = '.emulator-data';
 const DISPATCH_INTERVAL_MS = 15_000;
 
-function printAddresses(): void {
+function printAddresses(extensionDirectories: string[]): void {
   const logins = TEST_LOGINS.map(
     ({label, email, password}) => `  ${label.padEnd(15)}${email} / ${password}`,
   );
@@ -21,6 +23,7 @@ Afterword is running. Ctrl-C stops it.
   Preview        ${getLoopbackUrl(PORTS.preview)}
   Metro          ${getLoopbackUrl(PORTS.metro)} (for npm run ios and npm run android)
 ${logins.join('\n')}
+  Extension      ${extensionDirectories.join(' and ')} (load unpacked)
   Function logs  ${EMULATOR_LOG_PATH}
   Recognizer     ${describeRecognizer()}
 `);
@@ -41,7 +44,7 @@ async function serveApp(termination: Promise<void>): Promise<void> {
     () => fetch(getFunctionUrl('runDispatcher')).catch(console.error),
     DISPATCH_INTERVAL_MS,
   );
-  printAddresses();
+  printAddresses(await Promise.all(BROWSERS.map(buildDevExtension)));
 
   await termination;
   console.log('Saving the emulator data…');

@@ -41,7 +41,7 @@ export async function inspectAudio(
     }),
   );
   if (!extension) {
-    await jobQueue.enqueue(encodePlaybackCopyJob, ownerId, {interactionId}, interactionId);
+    await jobQueue.enqueue(encodePlaybackCopyJob, ownerId, {interactionId}, key.runId);
   }
   return levels;
 }
