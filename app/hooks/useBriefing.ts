@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
 import {type Briefing, buildBriefing} from '../../core/contacts/briefing';
 import type {Contact} from '../../core/contacts/types';
 import {useAppSelector} from '../redux/hooks';
@@ -9,14 +10,24 @@ import {useUser} from './useRecord';
 
 const selectEvents = createListSelector('events');
 
-/** Builds the briefing from the records on the phone. */
-export function useBriefing(contact: Contact): Briefing {
-  const records = useAppSelector(state => selectContactRecords(state, contact.id));
+/** Builds a briefing for each of the memoized `contacts` from the records on the phone. */
+export function useBriefings(contacts: Contact[]): Briefing[] {
+  const recordSets = useAppSelector(
+    state => contacts.map(({id}) => selectContactRecords(state, id)),
+    shallowEqual,
+  );
   const events = useAppSelector(selectEvents);
   const now = useAppSelector(selectNow);
   const timeZone = useUser().timezone;
   return useMemo(
-    () => buildBriefing({...records, contact, events, now, timeZone}),
-    [records, contact, events, now, timeZone],
+    () =>
+      contacts.map((contact, index) =>
+        buildBriefing({...recordSets[index], contact, events, now, timeZone}),
+      ),
+    [recordSets, contacts, events, now, timeZone],
   );
+}
+
+export function useBriefing(contact: Contact): Briefing {
+  return useBriefings(useMemo(() => [contact], [contact]))[0];
 }

@@ -12,11 +12,14 @@ export function escapeContentText(text: string): string {
 
 function getUtf8ByteCount(character: string): number {
   const codePoint = character.codePointAt(0) ?? 0;
-  return 1 + [0x80, 0x800, 0x10000].filter(threshold => codePoint >= threshold).length;
+  return 1 + Number(codePoint >= 0x80) + Number(codePoint >= 0x800) + Number(codePoint >= 0x10000);
 }
 
 /** Folds `line` at 75 bytes of UTF-8, never inside a character. */
 function foldContentLine(line: string): string {
+  if (line.length <= MAX_LINE_BYTE_COUNT && /^[ -~]*$/.test(line)) {
+    return line;
+  }
   let foldedLine = '';
   let lineByteCount = 0;
   for (const character of line) {

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import type {Contact} from '../../../core/contacts/types';
 import {SPACING} from '../../../core/design/tokens';
@@ -54,7 +53,7 @@ export const CadenceSuggestions = memo((): ReactElement | null => {
   const {t} = useTranslation();
   const contacts = useAppSelector(selectSuggestedContacts, shallowEqual);
   return contacts.length > 0 ? (
-    <Column style={styles.section}>
+    <Column>
       <SectionHeader title={t('contacts.cadence.suggestions')} />
       <RowGroup>
         {contacts.map(contact => (
@@ -64,5 +63,3 @@ export const CadenceSuggestions = memo((): ReactElement | null => {
     </Column>
   ) : null;
 });
-
-const styles = StyleSheet.create({section: {paddingTop: SPACING.gap}});

@@ -1,5 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import {
+  type NavigationProp,
+  type RouteProp,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type ContactFilter, EMPTY_CONTACT_FILTER} from '../../../core/contacts/contactFilters';
 import {Button} from '../../components/Button';
@@ -16,6 +21,9 @@ import {CirclesView} from './circles/CirclesView';
 import {ContactListView} from './list/ContactListView';
 
 const VIEWS = ['list', 'circles'] as const;
+
+/** `afterword://contacts?filter=overdue` opens the overdue list. */
+type ContactsTabParamList = {Contacts: {filter?: 'overdue'} | undefined};
 
 function EmptyContacts(): ReactElement {
   const {t} = useTranslation();
@@ -52,14 +60,23 @@ function EmptyContacts(): ReactElement {
 export function ContactsScreen(): ReactElement {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
+  const {setParams} = useNavigation<NavigationProp<ContactsTabParamList>>();
   const count = useAppSelector(state => selectContactEntries(state).length);
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  const [initialFilter, setInitialFilter] = useState(EMPTY_CONTACT_FILTER);
+  const [filter, setFilter] = useState(EMPTY_CONTACT_FILTER);
+  const linkedFilter = useRoute<RouteProp<ContactsTabParamList>>().params?.filter;
 
-  function showView(nextView: typeof view, filter: Partial<ContactFilter> = {}): void {
-    setInitialFilter({...EMPTY_CONTACT_FILTER, ...filter});
-    setView(nextView);
+  function openList(listFilter: Partial<ContactFilter>): void {
+    setFilter({...EMPTY_CONTACT_FILTER, ...listFilter});
+    setView('list');
   }
+
+  useEffect(() => {
+    if (linkedFilter === 'overdue') {
+      openList({isOverdue: true});
+      setParams({filter: undefined});
+    }
+  }, [linkedFilter, setParams]);
 
   const header = (
     <>
@@ -82,7 +99,7 @@ export function ContactsScreen(): ReactElement {
           <SegmentedControl
             options={VIEWS.map(value => ({value, label: t(`contacts.views.${value}`)}))}
             value={view}
-            onChange={showView}
+            onChange={setView}
           />
         </ScreenSection>
       )}
@@ -92,15 +109,11 @@ export function ContactsScreen(): ReactElement {
   return (
     <Screen>
       {count > 0 && view === 'list' ? (
-        <ContactListView header={header} initialFilter={initialFilter} />
+        <ContactListView header={header} filter={filter} onChange={setFilter} />
       ) : (
         <>
           {header}
-          {count > 0 ? (
-            <CirclesView onOpenList={filter => showView('list', filter)} />
-          ) : (
-            <EmptyContacts />
-          )}
+          {count > 0 ? <CirclesView onOpenList={openList} /> : <EmptyContacts />}
         </>
       )}
     </Screen>

@@ -43,8 +43,9 @@ export async function purgeContacts(
   const replacements: IdReplacements = new Map(
     contacts.map(({id, mergedIntoId}) => [id, mergedIntoId]),
   );
+  const erasedNames = contacts.flatMap(({name, mergedIntoId}) => (mergedIntoId ? [] : name || []));
   const writes = [
-    ...(await buildReferenceWrites({firestore, ownerId, replacements})),
+    ...(await buildReferenceWrites({firestore, ownerId, replacements, erasedNames})),
     ...contacts.flatMap(contact => buildContactWrites(contact, now)),
   ];
   for (const writeChunk of chunk(writes, WRITES_PER_COMMIT)) {

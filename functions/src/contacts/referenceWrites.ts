@@ -24,6 +24,8 @@ interface ReferenceScope {
   firestore: Firestore;
   ownerId: string;
   replacements: IdReplacements;
+  /** The names of the contacts that have no replacement. */
+  erasedNames: string[];
 }
 
 async function queryByValues<Name extends CollectionName>(
@@ -106,6 +108,7 @@ async function buildScannedWrites({
   firestore,
   ownerId,
   replacements,
+  erasedNames,
 }: ReferenceScope): Promise<Write[]> {
   const interactions = await queryRecords(getCollectionRef(firestore, ownerId, 'interactions'));
   const events = await queryRecords(getCollectionRef(firestore, ownerId, 'events'));
@@ -115,6 +118,10 @@ async function buildScannedWrites({
       ...buildSuggestionWrites(interaction, replacements),
     ]),
     ...events.flatMap(event => buildEventReferenceWrites(event, replacements)),
+    // A stored briefing is text that quotes a contact's notes under its name.
+    ...events
+      .filter(({briefing}) => briefing && erasedNames.some(name => briefing.includes(name)))
+      .map(({id}) => buildUpdateWrite('events', id, {briefing: null})),
   ];
 }
 

@@ -1,7 +1,7 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {type ReactElement, useCallback, useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ContactFilter, ContactSortOrder} from '../../../../core/contacts/contactFilters';
+import type {ContactSortOrder} from '../../../../core/contacts/contactFilters';
 import type {ContactEntry} from '../../../../core/contacts/contactSearch';
 import {SPACING} from '../../../../core/design/tokens';
 import {CardList, getRecordKey, type ListEntry} from '../../../components/CardList';
@@ -13,7 +13,7 @@ import {useAppSelector} from '../../../redux/hooks';
 import {selectFilteredEntries} from '../../../redux/selectors/contactSelectors';
 import {AlphabetIndex} from './AlphabetIndex';
 import {ContactRow} from './ContactRow';
-import {FilterBar} from './FilterBar';
+import {FilterBar, type FilterProps} from './FilterBar';
 import {ListMenu} from './ListMenu';
 import {NoResults} from './NoResults';
 import {SelectionHeader, SelectionToolbar} from './SelectionBars';
@@ -21,16 +21,14 @@ import {useSelection} from './useSelection';
 
 const MIN_INDEXED_CONTACT_COUNT = 15;
 
-interface ContactListViewProps {
+interface ContactListViewProps extends FilterProps {
   /** Shown unless the owner is selecting contacts. */
   header: ReactElement;
-  initialFilter: ContactFilter;
 }
 
-export function ContactListView({header, initialFilter}: ContactListViewProps): ReactElement {
+export function ContactListView({header, filter, onChange}: ContactListViewProps): ReactElement {
   const {t} = useTranslation();
   const listRef = useRef<FlashListRef<ListEntry<ContactEntry>>>(null);
-  const [filter, setFilter] = useState(initialFilter);
   const [sortOrder, setSortOrder] = usePreference<ContactSortOrder>('contactSortOrder', 'name');
   const {selectedIds, setSelectedIds, toggleId} = useSelection();
   const entries = useAppSelector(state => selectFilteredEntries(state, sortOrder, filter));
@@ -59,7 +57,7 @@ export function ContactListView({header, initialFilter}: ContactListViewProps): 
             <SearchField
               placeholder={t('contacts.list.search')}
               value={filter.query}
-              onChangeText={query => setFilter({...filter, query})}
+              onChangeText={query => onChange({...filter, query})}
             />
           </Column>
           <ListMenu
@@ -69,7 +67,7 @@ export function ContactListView({header, initialFilter}: ContactListViewProps): 
           />
         </Row>
       </ScreenSection>
-      <FilterBar filter={filter} onChange={setFilter} />
+      <FilterBar filter={filter} onChange={onChange} />
       {entries.length > 0 ? (
         <Column isFlexible>
           <CardList
@@ -87,7 +85,7 @@ export function ContactListView({header, initialFilter}: ContactListViewProps): 
           )}
         </Column>
       ) : (
-        <NoResults filter={filter} onChange={setFilter} />
+        <NoResults filter={filter} onChange={onChange} />
       )}
       {selectedIds && <SelectionToolbar selectedIds={selectedIds} onChange={setSelectedIds} />}
     </>
