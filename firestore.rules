@@ -307,8 +307,29 @@ service cloud.firestore {
       allow delete: if canWrite(uid);
     }
 
+    // `secrets`, `providerConnections` and `authorizations` have no rule, so only the server reaches them.
     match /users/{uid}/imports/{id} {
+      function isCount(value) {
+        return value is int && value >= 0 && value <= 20000;
+      }
+
+      function isValidImport(data) {
+        return hasOnlyFields(['source', 'status', 'totalCount', 'createdCount', 'mergedCount',
+            'skippedCount', 'removedCount', 'nextBatchIndex', 'createdAt'])
+          && data.source in ['vcard', 'csv', 'linkedin', 'telegram', 'whatsapp', 'device', 'google',
+            'microsoft']
+          && data.status in ['importing', 'done', 'undoing', 'undone']
+          && isCount(data.totalCount)
+          && isCount(data.createdCount)
+          && isCount(data.mergedCount)
+          && isCount(data.skippedCount)
+          && isCount(data.removedCount)
+          && isCount(data.nextBatchIndex)
+          && data.createdAt is int;
+      }
+
       allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, id) && isValidImport(request.resource.data);
     }
 
     match /users/{uid}/calendarAccounts/{id} {
