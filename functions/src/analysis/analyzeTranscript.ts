@@ -1,73 +1,65 @@
-import {TZDate, tzOffset} from '@date-fns/tz';
-import {parse} from 'chrono-node';
-import countBy from 'lodash/countBy';
-import sortBy from 'lodash/sortBy';
+import {TZDate} from '@date-fns/tz';
 import sumBy from 'lodash/sumBy';
-import uniqBy from 'lodash/uniqBy';
 import upperFirst from 'lodash/upperFirst';
-import {removeStopwords} from 'stopword';
-import {MAX_TASK_TITLE_LENGTH} from '../../../core/tasks/types';
-import type {ActionItem, Analysis, AnalysisInput} from './types';
+import {findSpokenLanguage} from '../../../core/interactions/languages';
+import {buildActionItem} from './actionItems/buildActionItem';
+import {findMentions} from './actionItems/findMentions';
+import {selectMentions} from './actionItems/selectMentions';
+import {detectLanguage} from './detectLanguage';
+import {extractKeyPhrases} from './keyPhrases';
+import {splitSentences} from './sentences';
+import {formatPoint, selectSummarySentences} from './summary';
+import type {Analysis, AnalysisInput, AnalysisSegment} from './types';
 
-const ACTION_CUE = /(?:\b(?:i will|i'll|let me|could you|remind me to|i need to) |^(?=send ))(.+)/i;
+const TITLE_PHRASE_COUNT = 2;
 
-interface Sentence {
-  text: string;
-  startMs: number;
-  segmentIndex: number;
+/** A recognizer labels the same people `A2` and `B2` in the second audio segment. */
+function countSpeakers(segments: AnalysisSegment[]): number {
+  return new Set(segments.map(({speaker}) => speaker.replace(/(?<=^[A-Z])\d+$/, ''))).size;
 }
 
-function listContentWords(text: string): string[] {
-  return removeStopwords(text.toLowerCase().match(/\p{L}{4,}/gu) ?? []);
-}
-
-function extractActionItem(
-  {text, segmentIndex}: Sentence,
-  {occurredAt, timeZone}: AnalysisInput,
-): ActionItem[] {
-  const action = ACTION_CUE.exec(text)?.[1];
-  if (!action) {
-    return [];
-  }
-  const instant = new Date(occurredAt);
-  const [deadline] = parse(
-    action,
-    {instant, timezone: tzOffset(timeZone, instant)},
-    {forwardDate: true},
+function buildTitle(keyPhrases: string[], languageCode: string): string | null {
+  return (
+    upperFirst(new Intl.ListFormat(languageCode).format(keyPhrases.slice(0, TITLE_PHRASE_COUNT))) ||
+    null
   );
-  const title = action.slice(0, deadline?.index).replace(/( by| before)?[\s.?!]*$/, '');
-  return [
-    {
-      title: upperFirst(title).slice(0, MAX_TASK_TITLE_LENGTH),
-      dueAt: deadline ? new TZDate(deadline.date(), timeZone).setHours(23, 59, 0, 0) : null,
-      hasDueTime: false,
-      priority: 'medium',
-      assignee: 'owner',
-      quote: text,
-      segmentIndex,
-    },
-  ];
 }
 
-export async function analyzeTranscript(input: AnalysisInput): Promise<Analysis> {
-  const sentences = input.segments.flatMap(({text, startMs}, segmentIndex) =>
-    text.split(/(?<=[.?!])\s+/).map(sentence => ({text: sentence, startMs, segmentIndex})),
+/** Extracts a title, a summary, key phrases and action items. See docs/analysis.md. */
+export async function analyzeTranscript({
+  segments,
+  language,
+  occurredAt,
+  timeZone,
+  maxSummaryWordCount,
+  contactName,
+}: AnalysisInput): Promise<Analysis> {
+  const languageCode =
+    findSpokenLanguage(language)?.code ?? detectLanguage(segments.map(({text}) => text).join(' '));
+  const sentences = splitSentences(segments, languageCode);
+  const now = new TZDate(occurredAt, timeZone);
+  const speakerCount = countSpeakers(segments);
+
+  const mentions = selectMentions(
+    sentences.flatMap(sentence => findMentions(sentence, now)),
+    {speakerCount, wordCount: sumBy(sentences, ({tokens}) => tokens.length)},
   );
-  const wordCounts = countBy(sentences.flatMap(({text}) => listContentWords(text)));
-  const rankedSentences = sortBy(
+  const actionSentences = new Set(mentions.map(({sentence}) => sentence));
+  const summarySentences = selectSummarySentences(sentences, actionSentences, maxSummaryWordCount);
+  const keyPhrases = extractKeyPhrases(
     sentences,
-    ({text}) => -sumBy(listContentWords(text), word => wordCounts[word]),
+    new Set([...actionSentences, ...summarySentences]),
   );
+
   return {
-    title: null,
-    summaryPoints: sortBy(rankedSentences.slice(0, 3), 'startMs').map(({text, startMs}) => ({
-      text: upperFirst(text),
-      startMs,
+    title: buildTitle(keyPhrases, languageCode),
+    summaryPoints: summarySentences.map(sentence => ({
+      text: formatPoint(sentence),
+      startMs: segments[sentence.segmentIndex].startMs,
     })),
-    keyPhrases: sortBy(Object.keys(wordCounts), word => -wordCounts[word]).slice(0, 4),
-    actionItems: uniqBy(
-      sentences.flatMap(sentence => extractActionItem(sentence, input)),
-      'title',
+    keyPhrases,
+    actionItems: mentions.map(mention =>
+      buildActionItem(mention, {segments, speakerCount, contactName}),
     ),
   };
 }

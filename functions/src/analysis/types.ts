@@ -11,7 +11,10 @@ export interface AnalysisInput {
   language: string;
   occurredAt: number;
   timeZone: string;
+  /** Fills the summary up to this many words, in place of the limit of seven points. */
   maxSummaryWordCount?: number;
+  /** What task titles call the other person. */
+  contactName?: string;
 }
 
 export interface ActionItem {

@@ -1,12 +1,24 @@
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
 import {buildInteractionCreationWrites} from '../../../core/interactions/interactionWrites';
 import type {Interaction, TranscriptSegment} from '../../../core/interactions/types';
 import type {PlatformServices} from '../platform/featureModule';
 import {stageWrites} from '../platform/records';
-import {getInteractionRef, getTranscriptRef} from './interactionRefs';
+import {getInteractionRef, getTranscriptRef, type InteractionKey} from './interactionRefs';
 import {createRun, enqueueRun, getRunRef} from './pipeline/pipelineRuns';
 
 const SEGMENTS_PER_PART = 200;
+
+export function stageTranscript(
+  firestore: Firestore,
+  transaction: Transaction,
+  key: InteractionKey,
+  transcript: TranscriptSegment[],
+): void {
+  chunk(transcript, SEGMENTS_PER_PART).forEach((segments, index) => {
+    transaction.set(getTranscriptRef(firestore, key).doc(String(index)), {index, segments});
+  });
+}
 
 /** Stores an interaction whose transcript is already known, and schedules its analysis. */
 export async function createTextInteraction(
@@ -26,9 +38,7 @@ export async function createTextInteraction(
       transcriptVersion: 1,
     });
     await stageWrites(firestore, transaction, key.ownerId, writes);
-    chunk(transcript, SEGMENTS_PER_PART).forEach((segments, index) => {
-      transaction.set(getTranscriptRef(firestore, key).doc(String(index)), {index, segments});
-    });
+    stageTranscript(firestore, transaction, key, transcript);
     transaction.set(getRunRef(firestore, key), run);
     return true;
   });

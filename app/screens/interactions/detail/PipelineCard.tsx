@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import type {Tone} from '../../../../core/design/tokens';
 import {
   type Interaction,
+  type InteractionKind,
   PIPELINE_STEPS,
   type PipelineStep,
 } from '../../../../core/interactions/types';
@@ -17,7 +18,10 @@ import {selectIsOnline} from '../../../redux/slices/environmentSlice';
 import {selectUpload} from '../../../redux/slices/uploadsSlice';
 import {retryInteraction} from '../../../redux/thunks/interactionThunks';
 
+const NOTE_STEPS: readonly PipelineStep[] = ['uploading', 'summarizing'];
+
 interface StepProgressProps {
+  kind: InteractionKind;
   currentStep: PipelineStep;
   fraction: number;
   tone: Tone;
@@ -26,6 +30,7 @@ interface StepProgressProps {
 }
 
 function StepProgress({
+  kind,
   currentStep,
   fraction,
   tone,
@@ -33,11 +38,12 @@ function StepProgress({
   message,
 }: StepProgressProps): ReactElement {
   const {t} = useTranslation();
-  const currentIndex = PIPELINE_STEPS.indexOf(currentStep);
+  const steps = kind === 'note' ? NOTE_STEPS : PIPELINE_STEPS;
+  const currentIndex = steps.indexOf(currentStep);
   return (
     <>
       <Row gap={6}>
-        {PIPELINE_STEPS.map((step, index) => (
+        {steps.map((step, index) => (
           <Column key={step} gap={4} style={styles.step}>
             <ProgressBar
               label={t(`pipeline.steps.${step}`)}
@@ -67,6 +73,11 @@ function FailureContent({interaction}: {interaction: Interaction}): ReactElement
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [isRetrying, setIsRetrying] = useState(false);
+  const error = interaction.error ?? 'internal';
+  const texts =
+    interaction.kind === 'note'
+      ? t(`addNotes.errors.${error === 'no_speech' ? 'noText' : 'internal'}`, {returnObjects: true})
+      : t(`pipeline.errors.${error}`, {returnObjects: true});
 
   async function retryProcessing(): Promise<void> {
     setIsRetrying(true);
@@ -77,10 +88,11 @@ function FailureContent({interaction}: {interaction: Interaction}): ReactElement
   return (
     <>
       <StepProgress
+        kind={interaction.kind}
         currentStep={interaction.failedStep ?? 'transcribing'}
         fraction={1}
         tone="error"
-        {...t(`pipeline.errors.${interaction.error ?? 'internal'}`, {returnObjects: true})}
+        {...texts}
       />
       <Button
         icon="refresh"
@@ -92,21 +104,25 @@ function FailureContent({interaction}: {interaction: Interaction}): ReactElement
   );
 }
 
-function UploadContent({interactionId}: {interactionId: string}): ReactElement {
+function UploadContent({interaction}: {interaction: Interaction}): ReactElement {
   const {t} = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  const upload = useAppSelector(state => selectUpload(state, interactionId));
+  const upload = useAppSelector(state => selectUpload(state, interaction.id));
   const localState = isOnline ? 'uploading' : 'offline';
   const fraction = upload?.fraction ?? 0;
   return (
     <StepProgress
+      kind={interaction.kind}
       currentStep="uploading"
       fraction={Math.max(0.08, fraction)}
       tone={isOnline ? 'primary' : 'warning'}
-      {...t(`pipeline.progress.${upload ? localState : 'otherDevice'}`, {
-        returnObjects: true,
-        fraction,
-      })}
+      {...t(
+        `${interaction.kind === 'note' ? 'addNotes' : 'pipeline'}.progress.${upload ? localState : 'otherDevice'}`,
+        {
+          returnObjects: true,
+          fraction,
+        },
+      )}
     />
   );
 }
@@ -118,9 +134,10 @@ export function PipelineCard({interaction}: {interaction: Interaction}): ReactEl
   return (
     <Card>
       {status === 'failed' && <FailureContent interaction={interaction} />}
-      {status === 'uploading' && <UploadContent interactionId={interaction.id} />}
+      {status === 'uploading' && <UploadContent interaction={interaction} />}
       {(status === 'queued' || status === 'transcribing' || status === 'summarizing') && (
         <StepProgress
+          kind={interaction.kind}
           currentStep={status}
           fraction={1}
           tone="primary"

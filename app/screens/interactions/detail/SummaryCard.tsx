@@ -37,9 +37,16 @@ export function SummaryCard({
         </Touchable>
       ))}
       {interaction.keyPhrases.length > 0 && (
-        <Row gap={SPACING.small} isWrapping>
+        <Row gap={0} isWrapping>
           {interaction.keyPhrases.map(phrase => (
-            <Badge key={phrase} label={phrase} />
+            <Touchable
+              key={phrase}
+              aria-label={t('analysis.searchPhrase', {phrase})}
+              hitSlop={SPACING.tiny}
+              style={styles.phrase}
+              onPress={() => navigation.navigate('Search', {query: phrase})}>
+              <Badge label={phrase} />
+            </Touchable>
           ))}
         </Row>
       )}
@@ -58,5 +65,6 @@ export function SummaryCard({
 const styles = StyleSheet.create({
   point: {flexDirection: 'row', alignItems: 'baseline', gap: SPACING.gap},
   pointText: {flex: 1},
+  phrase: {maxWidth: '100%', paddingVertical: 6, paddingRight: SPACING.small},
   editLink: {alignSelf: 'flex-end'},
 });

@@ -14,6 +14,7 @@ import {selectInteractionTasks} from '../../../redux/selectors/taskSelectors';
 import {acceptTasks} from '../../../redux/thunks/taskThunks';
 import {ProposedTaskCard} from '../../tasks/ProposedTaskCard';
 import {SummaryCard} from './SummaryCard';
+import {TaskLanguageNotice} from './TaskLanguageNotice';
 
 interface SummaryViewProps {
   interaction: Interaction;
@@ -40,6 +41,7 @@ export const SummaryView = memo(({interaction, onOpenAt}: SummaryViewProps): Rea
       {interaction.summary !== null && (
         <SummaryCard interaction={interaction} onOpenAt={onOpenAt} />
       )}
+      {interaction.status === 'ready' && <TaskLanguageNotice language={interaction.language} />}
       {proposedTasks.length > 0 && (
         <SectionHeader
           title={t('interactions.suggestedTasks')}

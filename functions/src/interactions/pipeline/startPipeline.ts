@@ -55,7 +55,7 @@ export async function startPipeline(
   }
 }
 
-/** Moves an `uploading` interaction, whose audio is stored and verified, to `queued`. */
+/** Starts processing an `uploading` interaction, whose audio or note file is stored and verified. */
 export async function submitAudio(
   services: StartServices & Pick<PlatformServices, 'fileStore'>,
   key: InteractionKey,
@@ -74,9 +74,12 @@ export async function submitAudio(
   requireInteraction(interaction, key);
   await requireVerifiedFile(services.fileStore, getOriginalFileKey(key));
   await services.fileStore.retainFile(getOriginalFileKey(key));
-  await startPipeline(services, key, ({status}) =>
-    status === 'uploading' ? 'transcribing' : undefined,
-  );
+  await startPipeline(services, key, ({status, kind}) => {
+    if (status !== 'uploading') {
+      return undefined;
+    }
+    return kind === 'note' ? 'summarizing' : 'transcribing';
+  });
 }
 
 /** Restarts a failed interaction at the step that failed. */

@@ -1,3 +1,4 @@
+import {getFirstName} from '../../../../core/contacts/names';
 import {
   applySegmentCorrections,
   getAssignedSpeaker,
@@ -12,6 +13,7 @@ import {buildUpdateWrite} from '../../../../core/records/writes';
 import {createTask} from '../../../../core/tasks/taskWrites';
 import {analyzeTranscript} from '../../analysis/analyzeTranscript';
 import {loadContactSuggestions} from '../../analysis/contactSuggestions';
+import {prepareNote} from '../../analysis/notes/prepareNote';
 import type {ActionItem, AnalysisSegment} from '../../analysis/types';
 import type {PlatformServices} from '../../platform/featureModule';
 import {getCollectionRef, readRecord, stageWrites} from '../../platform/records';
@@ -22,9 +24,13 @@ import {type Proposal, reconcileProposals} from './reconcileProposals';
 function buildAnalysisSegments(
   segments: TranscriptSegment[],
   interaction: Interaction,
+  ownerName?: string,
 ): AnalysisSegment[] {
   return applySegmentCorrections(segments, interaction.segmentCorrections).map(segment => {
-    const speakerId = getAssignedSpeaker(interaction.speakerAssignments, segment);
+    const isNamedAsOwner = segment.speaker !== '' && segment.speaker === ownerName;
+    const speakerId =
+      getAssignedSpeaker(interaction.speakerAssignments, segment) ??
+      (isNamedAsOwner ? OWNER_SPEAKER : undefined);
     return speakerId
       ? {...segment, speakerRole: speakerId === OWNER_SPEAKER ? 'owner' : 'contact'}
       : segment;
@@ -62,16 +68,31 @@ function buildProposal(
 }
 
 export async function summarizeInteraction(
-  {firestore, jobQueue, getNow}: Pick<PlatformServices, 'firestore' | 'jobQueue' | 'getNow'>,
+  services: Omit<PlatformServices, 'auth'>,
   key: RunKey,
   leasedInteraction: Interaction,
 ): Promise<void> {
+  const {firestore, jobQueue, getNow} = services;
   const {ownerId, interactionId} = key;
+  const {kind, contactIds} = leasedInteraction;
   const user = await readRecord(firestore, ownerId, 'users', ownerId);
-  const segments = buildAnalysisSegments(await readTranscript(firestore, key), leasedInteraction);
+  const language =
+    kind === 'note'
+      ? await prepareNote(services, key, leasedInteraction, user?.locales ?? [])
+      : leasedInteraction.language;
+  const onlyContact =
+    contactIds.length === 1
+      ? await readRecord(firestore, ownerId, 'contacts', contactIds[0])
+      : undefined;
+  const segments = buildAnalysisSegments(
+    await readTranscript(firestore, key),
+    leasedInteraction,
+    user?.name,
+  );
   const analysis = await analyzeTranscript({
     segments,
-    language: leasedInteraction.language,
+    language,
+    contactName: onlyContact && getFirstName(onlyContact),
     occurredAt: leasedInteraction.occurredAt,
     timeZone: user?.timezone ?? 'UTC',
   });

@@ -1,0 +1,104 @@
+import sortBy from 'lodash/sortBy';
+import type {ActionKind} from '../languages/types';
+import type {ActionMention} from './findMentions';
+
+const MAX_ITEM_COUNT = 25;
+const MAX_MENTION_COUNT = 300;
+/** How many segments back "I'll send it tomorrow" can refer. */
+const MAX_REFERENCE_DISTANCE = 2;
+/** People agree on next steps in this last part of a conversation. */
+const CLOSING_POSITION = 0.85;
+const LONG_CONVERSATION_WORD_COUNT = 600;
+
+const KIND_CONFIDENCES: Record<ActionKind, number> = {
+  reminder: 4,
+  promise: 2,
+  request: 2,
+  delegation: 2,
+  assignment: 2,
+  plan: 0,
+  command: 0,
+};
+
+export interface ConversationSize {
+  wordCount: number;
+  speakerCount: number;
+}
+
+function computeConfidence({
+  kind,
+  deadline,
+  hasTaskWord,
+  sentence,
+  objectStems,
+}: ActionMention): number {
+  return (
+    KIND_CONFIDENCES[kind] +
+    (deadline ? 2 : 0) +
+    (hasTaskWord ? 1 : 0) +
+    (sentence.position >= CLOSING_POSITION ? 2 : 0) -
+    (objectStems.length === 0 ? 1 : 0)
+  );
+}
+
+/** In a long discussion, and more so in a group, most of "we need to" and "I'll" is thinking aloud. */
+function getMinConfidence({wordCount, speakerCount}: ConversationSize): number {
+  if (wordCount < LONG_CONVERSATION_WORD_COUNT) {
+    return 0;
+  }
+  return speakerCount > 2 ? 4 : 2;
+}
+
+function isSameAction(earlier: ActionMention, later: ActionMention): boolean {
+  const isSameVerb = earlier.verb === later.verb;
+  if (later.objectStems.length === 0) {
+    const distance = later.sentence.segmentIndex - earlier.sentence.segmentIndex;
+    const refersBack = isSameVerb || !later.hasTaskWord || earlier.sentence === later.sentence;
+    return earlier.title === later.title || (distance <= MAX_REFERENCE_DISTANCE && refersBack);
+  }
+  const [fewerStems, moreStems] = sortBy([earlier.objectStems, later.objectStems], 'length');
+  const isAnswer = earlier.kind === 'request' && later.kind === 'promise';
+  return (
+    (isSameVerb || isAnswer) &&
+    fewerStems.length > 0 &&
+    fewerStems.every(stem => moreStems.includes(stem))
+  );
+}
+
+/** Keeps the first wording of a repeated action, with its latest deadline and priority. */
+function mergeRepeats(mentions: ActionMention[]): ActionMention[] {
+  const distinctMentions: ActionMention[] = [];
+  for (const mention of mentions) {
+    const earlier = distinctMentions.findLast(candidate => isSameAction(candidate, mention));
+    if (earlier) {
+      earlier.deadline = mention.deadline ?? earlier.deadline;
+      earlier.priority = mention.priority === 'medium' ? earlier.priority : mention.priority;
+    } else if (
+      mention.objectStems.length > 0 ||
+      mention.hasTaskWord ||
+      mention.deadline ||
+      mention.kind === 'reminder'
+    ) {
+      distinctMentions.push({...mention});
+    }
+  }
+  return distinctMentions;
+}
+
+function keepMostConfident(mentions: ActionMention[], count: number): ActionMention[] {
+  const keptMentions = new Set(
+    sortBy(mentions, mention => -computeConfidence(mention)).slice(0, count),
+  );
+  return mentions.filter(mention => keptMentions.has(mention));
+}
+
+/** Returns the distinct actions that are worth proposing, in spoken order. */
+export function selectMentions(mentions: ActionMention[], size: ConversationSize): ActionMention[] {
+  const confidentMentions = mentions.filter(
+    mention => computeConfidence(mention) >= getMinConfidence(size),
+  );
+  return keepMostConfident(
+    mergeRepeats(keepMostConfident(confidentMentions, MAX_MENTION_COUNT)),
+    MAX_ITEM_COUNT,
+  );
+}
