@@ -100,6 +100,7 @@ export function buildEventDocuments(event: CalendarEvent): SearchDocument[] {
   const passages = buildPassages([
     event.notes,
     event.location,
+    event.description,
     ...event.attendees.map(({name, email}) => name || email),
   ]);
   return event.status === 'cancelled'

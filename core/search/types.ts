@@ -4,7 +4,14 @@ import type {TextRange} from '../text/findTextRanges';
 export const SEARCH_GROUPS = ['contacts', 'interactions', 'notes', 'tasks', 'events'] as const;
 export type SearchGroup = (typeof SEARCH_GROUPS)[number];
 
-export type SearchedCollection = 'contacts' | 'interactions' | 'pings' | 'tasks' | 'events';
+export const SEARCHED_COLLECTIONS = [
+  'contacts',
+  'interactions',
+  'pings',
+  'tasks',
+  'events',
+] as const;
+export type SearchedCollection = (typeof SEARCHED_COLLECTIONS)[number];
 
 export interface SourceKey {
   collection: SearchedCollection;
@@ -50,6 +57,8 @@ export interface SearchRequest {
   group?: SearchGroup;
   /** The `nextCursor` of the previous page of `group`. */
   cursor?: string;
+  /** For a caller that has seen no record change since its previous search. */
+  skipIndexUpdate?: boolean;
 }
 
 export type SearchResults = Partial<Record<SearchGroup, ResultPage>>;

@@ -6,8 +6,10 @@ import type {SearchedCollection} from '../../../core/search/types';
 import {Checkbox} from '../../components/Checkbox';
 import {ContactAvatar} from '../../components/ContactAvatar';
 import {IconTile} from '../../components/IconTile';
+import {useContactLabels} from '../../hooks/useContactLabels';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useContact, useRecord} from '../../hooks/useRecord';
+import {useTaskLabels} from '../../hooks/useTaskLabels';
 import {useAppDispatch} from '../../redux/hooks';
 import {toggleTaskCompletion} from '../../redux/thunks/taskThunks';
 import {joinLabels} from '../../utils/joinLabels';
@@ -20,12 +22,13 @@ type RecordHitProps<Name extends SearchedCollection> = HitProps & {record: Recor
 
 function ContactHit({record: contact, ...props}: RecordHitProps<'contacts'>): ReactElement {
   const navigation = useNavigation();
+  const {formatRole} = useContactLabels();
   return (
     <HitLayout
       {...props}
       leading={<ContactAvatar contact={contact} />}
       title={contact.name}
-      subtitle={props.hit.snippet ? undefined : joinLabels(contact.title, contact.company)}
+      subtitle={props.hit.snippet ? undefined : formatRole(contact)}
       onNavigate={() => navigation.navigate('ContactDetail', {contactId: contact.id})}
     />
   );
@@ -72,19 +75,21 @@ function TaskHit({record: task, ...props}: RecordHitProps<'tasks'>): ReactElemen
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const {formatDay} = useFormatters();
+  const {contactLabel, deadlineLabel = t('tasks.noDeadline')} = useTaskLabels(task);
+  const isDone = task.status === 'done';
   return (
     <HitLayout
       {...props}
       control={
         <Checkbox
           label={task.title}
-          isChecked={task.status === 'done'}
+          key={task.id}
+          isChecked={isDone}
           onToggle={() => dispatch(toggleTaskCompletion(task))}
         />
       }
       title={task.title}
-      subtitle={task.dueAt === null ? t('tasks.noDeadline') : formatDay(task.dueAt)}
+      subtitle={joinLabels(contactLabel, isDone ? t('tasks.statuses.done') : deadlineLabel)}
       onNavigate={() => navigation.navigate('TaskEdit', {taskId: task.id})}
     />
   );

@@ -1,24 +1,15 @@
-import {useFocusEffect} from '@react-navigation/native';
 import noop from 'lodash/noop';
-import once from 'lodash/once';
-import {useCallback, useEffect, useState} from 'react';
-import {scanDocuments} from '../../../core/search/results';
-import type {SearchRequest, SearchResults} from '../../../core/search/types';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
-import {selectSearchedRecords} from '../../redux/selectors/searchSelectors';
+import {useEffect, useState} from 'react';
+import type {SearchResults} from '../../../core/search/types';
+import {useAppSelector} from '../../redux/hooks';
 import {selectIsOnline} from '../../redux/slices/environmentSlice';
-import {
-  loadLocalDocuments,
-  prepareServerSearch,
-  searchServer,
-} from '../../redux/thunks/searchThunks';
+import type {Search} from '../../redux/thunks/searchThunks';
 import {ApiError} from '../../services/apiClient';
+import {type SearchFunctions, useSearchFunctions} from './useSearchFunctions';
 
 const DEBOUNCE_MS = 120;
 /** After this long without a response, the phone's own results are shown in the meantime. */
 const SLOW_RESPONSE_MS = 2500;
-
-type Search = (request: SearchRequest) => Promise<SearchResults>;
 
 export interface SearchResponse {
   query: string;
@@ -35,84 +26,65 @@ interface SearchState {
   error?: unknown;
 }
 
-/** Its identity changes with the searchable records. It is undefined while the screen is hidden. */
-function useLocalSearch(): Search | undefined {
-  const dispatch = useAppDispatch();
-  const records = useAppSelector(selectSearchedRecords);
-  const [searchLocally, setSearchLocally] = useState<Search>();
-  useFocusEffect(
-    useCallback(() => {
-      const loadDocuments = once(() => dispatch(loadLocalDocuments(records)));
-      const search: Search = async request => scanDocuments(await loadDocuments(), request);
-      setSearchLocally(() => search);
-      return () => setSearchLocally(undefined);
-    }, [dispatch, records]),
-  );
-  return searchLocally;
+async function runSearch(
+  query: string,
+  source: SearchResponse['source'],
+  {searchServer, searchLocally}: SearchFunctions,
+): Promise<SearchState> {
+  const search = source === 'server' ? searchServer : searchLocally;
+  try {
+    return {response: {query, source, search, results: await search({query})}};
+  } catch (error) {
+    const isUnreachable = error instanceof ApiError && error.code === 'network';
+    return isUnreachable ? runSearch(query, 'offline', {searchServer, searchLocally}) : {error};
+  }
+}
+
+/** Returns the function that cancels the search. */
+function scheduleSearch(
+  query: string,
+  isOnline: boolean,
+  searchFunctions: SearchFunctions,
+  onState: (state: SearchState) => void,
+): () => void {
+  let isPending = true;
+
+  async function publishState(source: SearchResponse['source']): Promise<void> {
+    const state = await runSearch(query, source, searchFunctions);
+    if (isPending) {
+      onState(state);
+    }
+  }
+
+  function endSearch(): void {
+    isPending = false;
+    timers.forEach(clearTimeout);
+  }
+
+  const timers = [
+    setTimeout(() => publishState(isOnline ? 'server' : 'offline').then(endSearch), DEBOUNCE_MS),
+    setTimeout(() => isOnline && publishState('slow'), SLOW_RESPONSE_MS),
+  ];
+  return endSearch;
 }
 
 /** Searches for `query`, and again when a record changes. An empty `query` clears the state. */
 export function useSearch(query: string): SearchState & {retry: () => void} {
-  const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
-  const searchLocally = useLocalSearch();
+  const searchFunctions = useSearchFunctions();
   const [state, setState] = useState<SearchState>({});
   const [attemptCount, setAttemptCount] = useState(0);
 
-  useEffect(() => dispatch(prepareServerSearch()), [dispatch]);
-
   useEffect(() => {
-    if (query === '') {
-      setState({});
-      return;
+    if (query !== '') {
+      return searchFunctions && scheduleSearch(query, isOnline, searchFunctions, setState);
     }
-    if (!searchLocally) {
-      return;
+    setState({});
+    if (isOnline) {
+      // This starts the function and updates the index before the owner types.
+      searchFunctions?.searchServer({query}).catch(noop);
     }
-    let isPending = true;
-
-    async function runSearch(
-      source: SearchResponse['source'],
-      search: Search,
-    ): Promise<SearchState> {
-      return {response: {query, source, search, results: await search({query})}};
-    }
-
-    async function searchWithFallback(fallback: Search): Promise<SearchState> {
-      try {
-        if (isOnline) {
-          return await runSearch('server', request => dispatch(searchServer(request)));
-        }
-      } catch (error) {
-        if (!(error instanceof ApiError && error.code === 'network')) {
-          throw error;
-        }
-      }
-      return runSearch('offline', fallback);
-    }
-
-    function showState(nextState: SearchState): void {
-      if (isPending) {
-        setState(nextState);
-      }
-    }
-
-    const slowTimer = setTimeout(
-      () => runSearch('slow', searchLocally).then(showState, noop),
-      SLOW_RESPONSE_MS,
-    );
-    const debounceTimer = setTimeout(async () => {
-      showState(await searchWithFallback(searchLocally).catch(error => ({error})));
-      endSearch();
-    }, DEBOUNCE_MS);
-
-    function endSearch(): void {
-      isPending = false;
-      clearTimeout(debounceTimer);
-      clearTimeout(slowTimer);
-    }
-    return endSearch;
-  }, [attemptCount, dispatch, isOnline, query, searchLocally]);
+  }, [attemptCount, isOnline, query, searchFunctions]);
 
   return {
     ...state,

@@ -1,10 +1,12 @@
 import {FieldPath, type Firestore, type Timestamp} from 'firebase-admin/firestore';
+import chunk from 'lodash/chunk';
 import uniqBy from 'lodash/uniqBy';
 import {getCollectionPath} from '../../../core/records/collections';
 import {TOMBSTONES} from '../../../core/records/planMutations';
 import {formatRecordKey, type RecordKey} from '../../../core/records/writes';
-import type {SourceKey} from '../../../core/search/types';
-import {GROUPS_BY_COLLECTION, queryByValues} from './indexEntries';
+import {SEARCHED_COLLECTIONS, type SourceKey} from '../../../core/search/types';
+
+const MAX_IN_FILTER_VALUE_COUNT = 30;
 
 /** The collections whose changes affect the index, with the number of changes read at a time. */
 const PAGE_SIZES = {
@@ -54,26 +56,39 @@ async function readCollectionChanges(
   };
 }
 
+async function listPingIds(
+  firestore: Firestore,
+  ownerId: string,
+  contactIds: string[],
+): Promise<string[]> {
+  const query = firestore.collection(getCollectionPath(ownerId, 'pings')).select();
+  const snapshots = await Promise.all(
+    chunk(contactIds, MAX_IN_FILTER_VALUE_COUNT).map(ids =>
+      query.where('contactId', 'in', ids).get(),
+    ),
+  );
+  return snapshots.flatMap(({docs}) => docs.map(({id}) => id));
+}
+
 /** An enrichment is part of its contact's document, and a ping is hidden with its contact. */
 async function listAffectedKeys(
   firestore: Firestore,
   ownerId: string,
   changedKeys: RecordKey[],
 ): Promise<SourceKey[]> {
-  const pings = await queryByValues(
-    firestore.collection(getCollectionPath(ownerId, 'pings')).select(),
-    'contactId',
-    changedKeys.filter(({collection}) => collection === 'contacts').map(({id}) => id),
-  );
+  const contactIds = changedKeys
+    .filter(({collection}) => collection === 'contacts')
+    .map(({id}) => id);
+  const pingIds = await listPingIds(firestore, ownerId, contactIds);
   const keys: RecordKey[] = [
     ...changedKeys.map(({collection, id}) => ({
       collection: collection === 'enrichments' ? 'contacts' : collection,
       id,
     })),
-    ...pings.map(({id}) => ({collection: 'pings' as const, id})),
+    ...pingIds.map(id => ({collection: 'pings' as const, id})),
   ];
-  return uniqBy(keys, formatRecordKey).filter(
-    (key): key is SourceKey => key.collection in GROUPS_BY_COLLECTION,
+  return uniqBy(keys, formatRecordKey).filter((key): key is SourceKey =>
+    SEARCHED_COLLECTIONS.some(name => name === key.collection),
   );
 }
 

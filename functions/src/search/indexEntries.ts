@@ -1,26 +1,33 @@
 import {createHash} from 'node:crypto';
 import {gunzipSync, gzipSync} from 'node:zlib';
-import type {
-  CollectionReference,
-  DocumentReference,
-  Firestore,
-  Query,
-  QueryDocumentSnapshot,
+import {
+  type CollectionReference,
+  type DocumentReference,
+  FieldValue,
+  type Firestore,
+  type QueryDocumentSnapshot,
+  type WriteBatch,
 } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
 import differenceBy from 'lodash/differenceBy';
-import {getCollectionPath} from '../../../core/records/collections';
+import {getCollectionPath, getRecordPath} from '../../../core/records/collections';
 import {formatRecordKey} from '../../../core/records/writes';
 import {getSortKey} from '../../../core/search/ranking';
-import type {SearchDocument, SearchedCollection, SearchGroup} from '../../../core/search/types';
+import type {
+  SearchDocument,
+  SearchedCollection,
+  SearchGroup,
+  SourceKey,
+} from '../../../core/search/types';
+import {getInteractionRef} from '../interactions/interactionRefs';
 import {readSourceDocuments} from './sourceDocuments';
 import {listDocumentTerms} from './terms';
 
 /** Firestore refuses a document whose index entries pass 40,000 or 8 MiB; the emulator does not. */
 export const MAX_ENTRY_TERM_COUNT = 14_000;
 const MAX_CONTENT_BYTES = 200_000;
-const MAX_IN_FILTER_VALUE_COUNT = 30;
 
+const MANIFESTS = 'searchManifests';
 const ENTRY_COLLECTIONS: Record<SearchGroup, string> = {
   contacts: 'searchContacts',
   interactions: 'searchInteractions',
@@ -29,19 +36,9 @@ const ENTRY_COLLECTIONS: Record<SearchGroup, string> = {
   events: 'searchEvents',
 };
 
-export const GROUPS_BY_COLLECTION: Record<SearchedCollection, SearchGroup[]> = {
-  contacts: ['contacts', 'notes'],
-  interactions: ['interactions'],
-  pings: ['notes'],
-  tasks: ['tasks'],
-  events: ['events'],
-};
-
 interface IndexEntry {
-  /** `{collection}:{id}` of the indexed record. */
-  sourceKey: string;
+  source: SourceKey;
   terms: Record<string, true>;
-  termCount: number;
   /** Whether the document's terms are spread over several entries. */
   isSplit: boolean;
   /** The gzipped `SearchDocument`, or null when it is too large and must be built again. */
@@ -50,6 +47,7 @@ interface IndexEntry {
 
 export interface EntryChange {
   ref: DocumentReference;
+  manifestRef: DocumentReference;
   /** Null deletes the entry. */
   entry: IndexEntry | null;
   termCount: number;
@@ -63,16 +61,9 @@ export function getEntriesRef(
   return firestore.collection(getCollectionPath(ownerId, ENTRY_COLLECTIONS[group]));
 }
 
-/** Returns the documents of `query` whose `field` has one of `values`. */
-export async function queryByValues(
-  query: Query,
-  field: string,
-  values: string[],
-): Promise<QueryDocumentSnapshot[]> {
-  const snapshots = await Promise.all(
-    chunk(values, MAX_IN_FILTER_VALUE_COUNT).map(part => query.where(field, 'in', part).get()),
-  );
-  return snapshots.flatMap(({docs}) => docs);
+/** Lists the entries of one record, as their term counts by path. */
+function getManifestRef(firestore: Firestore, ownerId: string, key: SourceKey): DocumentReference {
+  return firestore.doc(getRecordPath(ownerId, MANIFESTS, formatRecordKey(key)));
 }
 
 /**
@@ -80,7 +71,8 @@ export async function queryByValues(
  * for each term. The content's hash follows, so an entry whose id exists is up to date.
  */
 function buildEntryCreations(
-  entriesRef: CollectionReference,
+  firestore: Firestore,
+  ownerId: string,
   document: SearchDocument,
 ): EntryChange[] {
   const json = JSON.stringify(document);
@@ -89,12 +81,14 @@ function buildEntryCreations(
   const termLists = chunk(listDocumentTerms(document), MAX_ENTRY_TERM_COUNT);
   return termLists.map((terms, index) => ({
     // `+` sorts before every character of a record id, so ids and sort keys have the same order.
-    ref: entriesRef.doc([getSortKey(document), hash, index].join('+')),
+    ref: getEntriesRef(firestore, ownerId, document.group).doc(
+      [getSortKey(document), hash, index].join('+'),
+    ),
+    manifestRef: getManifestRef(firestore, ownerId, document),
     termCount: terms.length,
     entry: {
-      sourceKey: formatRecordKey(document),
+      source: {collection: document.collection, id: document.id},
       terms: Object.fromEntries(terms.map(term => [term, true])),
-      termCount: terms.length,
       isSplit: termLists.length > 1,
       content: content.length <= MAX_CONTENT_BYTES ? content : null,
     },
@@ -108,22 +102,20 @@ export async function planEntryChanges(
   collection: SearchedCollection,
   ids: string[],
 ): Promise<EntryChange[]> {
-  const sourceKeys = ids.map(id => formatRecordKey({collection, id}));
-  const storedEntryLists = await Promise.all(
-    GROUPS_BY_COLLECTION[collection].map(group =>
-      queryByValues(
-        getEntriesRef(firestore, ownerId, group).select('termCount'),
-        'sourceKey',
-        sourceKeys,
-      ),
-    ),
+  const manifests = await firestore.getAll(
+    ...ids.map(id => getManifestRef(firestore, ownerId, {collection, id})),
   );
-  const deletions = storedEntryLists
-    .flat()
-    .map(snapshot => ({ref: snapshot.ref, entry: null, termCount: snapshot.get('termCount')}));
+  const deletions = manifests.flatMap(manifest =>
+    Object.entries<number>(manifest.get('termCounts') ?? {}).map(([path, termCount]) => ({
+      ref: firestore.doc(path),
+      manifestRef: manifest.ref,
+      termCount,
+      entry: null,
+    })),
+  );
   const documents = await readSourceDocuments(firestore, ownerId, collection, ids);
   const creations = documents.flatMap(document =>
-    buildEntryCreations(getEntriesRef(firestore, ownerId, document.group), document),
+    buildEntryCreations(firestore, ownerId, document),
   );
   return [
     ...differenceBy(deletions, creations, ({ref}) => ref.path),
@@ -131,19 +123,34 @@ export async function planEntryChanges(
   ];
 }
 
-/** `snapshot` needs the entry's `sourceKey` and `content`. */
+export function stageEntryChange(
+  batch: WriteBatch,
+  {ref, manifestRef, entry, termCount}: EntryChange,
+): void {
+  if (entry) {
+    batch.set(ref, entry);
+  } else {
+    batch.delete(ref);
+  }
+  batch.set(
+    manifestRef,
+    {termCounts: {[ref.path]: entry ? termCount : FieldValue.delete()}},
+    {merge: true},
+  );
+}
+
+/** `snapshot` needs the entry's `source` and `content`. */
 export async function readEntryDocument(
   firestore: Firestore,
   ownerId: string,
   group: SearchGroup,
   snapshot: QueryDocumentSnapshot,
 ): Promise<SearchDocument | undefined> {
-  const {sourceKey, content} = snapshot.data() as IndexEntry;
+  const {source, content} = snapshot.data() as IndexEntry;
   if (content) {
     return JSON.parse(gunzipSync(content).toString());
   }
-  const [collection, id] = sourceKey.split(':') as [SearchedCollection, string];
-  const documents = await readSourceDocuments(firestore, ownerId, collection, [id]);
+  const documents = await readSourceDocuments(firestore, ownerId, source.collection, [source.id]);
   return documents.find(document => document.group === group);
 }
 
@@ -153,6 +160,22 @@ export async function deleteInteractionEntries(
   ownerId: string,
   interactionId: string,
 ): Promise<void> {
-  const changes = await planEntryChanges(firestore, ownerId, 'interactions', [interactionId]);
-  await Promise.all(changes.filter(({entry}) => entry === null).map(({ref}) => ref.delete()));
+  const manifestRef = getManifestRef(firestore, ownerId, {
+    collection: 'interactions',
+    id: interactionId,
+  });
+  await firestore.runTransaction(async transaction => {
+    const manifest = await transaction.get(manifestRef);
+    // An upload's id follows from its content, so the id can be in use again before this runs.
+    const interaction = await transaction.get(
+      getInteractionRef(firestore, {ownerId, interactionId}),
+    );
+    if (manifest.exists && !interaction.exists) {
+      // Each entry is a commit of its own, because together they can pass a commit's size limit.
+      await Promise.all(
+        Object.keys(manifest.get('termCounts')).map(path => firestore.doc(path).delete()),
+      );
+      transaction.delete(manifestRef);
+    }
+  });
 }

@@ -6,12 +6,12 @@ import {DAY_MS} from '../../../core/time/durations';
 import {pipelineFinishedJob} from '../interactions/pipeline/pipelineRuns';
 import {getOwnerId} from '../platform/authentication';
 import type {DueJobPayload} from '../platform/dispatchDueJobs';
-import type {FeatureModule, PlatformServices} from '../platform/featureModule';
+import type {FeatureModule} from '../platform/featureModule';
 import {validateInput} from '../platform/http';
 import {createJobHandler, defineJob} from '../platform/jobs';
 import {deleteInteractionEntries} from './indexEntries';
 import {queryIndex} from './queryIndex';
-import {SEARCH_STATE, updateIndex, verifyIndex} from './updateIndex';
+import {type IndexServices, SEARCH_STATE, updateIndex, verifyIndex} from './updateIndex';
 
 const verifyIndexJob = defineJob<DueJobPayload>('verifySearchIndex');
 
@@ -19,16 +19,19 @@ const searchRequestSchema = Joi.object<SearchRequest>({
   query: Joi.string().allow('').max(MAX_QUERY_LENGTH).required(),
   group: Joi.string().valid(...SEARCH_GROUPS),
   cursor: Joi.string().pattern(/^\d{16}-[^/]{1,256}$/),
+  skipIndexUpdate: Joi.boolean(),
 }).with('cursor', 'group');
 
-export function createSearchModule(services: PlatformServices): FeatureModule {
+export function createSearchModule(services: IndexServices): FeatureModule {
   const {firestore} = services;
   return {
     // POST keeps the query out of request logs.
     ownerRoutes: Router().post('/search', async (request, response) => {
       const searchRequest = validateInput(searchRequestSchema, request.body);
       const ownerId = getOwnerId(response);
-      await updateIndex(services, ownerId);
+      if (!searchRequest.skipIndexUpdate) {
+        await updateIndex(services, ownerId);
+      }
       response.json(await queryIndex(firestore, ownerId, searchRequest));
     }),
     jobHandlers: [

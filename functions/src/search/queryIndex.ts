@@ -53,7 +53,7 @@ async function findGroupMatches(
     return getEntriesRef(firestore, ownerId, group)
       .where(buildTermFilter(listQueryTerms(clauses, tiers[tierIndex])))
       .orderBy(FieldPath.documentId())
-      .select('sourceKey', 'content');
+      .select('source', 'content');
   }
 
   async function readBatch(

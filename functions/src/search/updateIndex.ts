@@ -12,7 +12,12 @@ import {getRecordPath} from '../../../core/records/collections';
 import {MINUTE_MS} from '../../../core/time/durations';
 import type {PlatformServices} from '../platform/featureModule';
 import {type ChangeCursors, readChangedRecords, WATCHED_COLLECTIONS} from './changedRecords';
-import {type EntryChange, MAX_ENTRY_TERM_COUNT, planEntryChanges} from './indexEntries';
+import {
+  type EntryChange,
+  MAX_ENTRY_TERM_COUNT,
+  planEntryChanges,
+  stageEntryChange,
+} from './indexEntries';
 
 export const SEARCH_STATE = 'searchState';
 
@@ -21,7 +26,7 @@ const MAX_COMMIT_DELAY_MS = MINUTE_MS;
 /** A commit's 10 MiB limit includes Firestore's own index entries, about 250 bytes for a term. */
 const MAX_BATCH_TERM_COUNT = 2 * MAX_ENTRY_TERM_COUNT;
 
-type IndexServices = Pick<PlatformServices, 'firestore' | 'getNow'>;
+export type IndexServices = Pick<PlatformServices, 'firestore' | 'getNow'>;
 
 interface IndexState {
   cursors?: ChangeCursors;
@@ -68,7 +73,7 @@ async function commitChanges(
       {revision: FieldValue.increment(1), ...(batchChanges === batches.at(-1) && nextState)},
       {lastUpdateTime},
     );
-    batchChanges.forEach(({ref, entry}) => (entry ? batch.set(ref, entry) : batch.delete(ref)));
+    batchChanges.forEach(change => stageEntryChange(batch, change));
     const [stateResult] = await batch.commit();
     lastUpdateTime = stateResult.writeTime;
   }
