@@ -50,7 +50,7 @@ test('dragging a contact from circle 3 to 1 shows circle 1 on its detail', async
   const pointer = await dragOverRing(page, avatar, 'Inner');
   await expect(page.getByTestId('ring-highlight-1')).toHaveCSS('opacity', '1');
   const center = await getCenter(avatar);
-  expect(Math.hypot(center.x - pointer.x, center.y - pointer.y)).toBeLessThan(12);
+  expect(Math.hypot(center.x - pointer.x, center.y - pointer.y)).toBeLessThan(3);
   await page.mouse.up();
 
   await expect.poll(() => account.readRecord('contacts', 'maya')).toMatchObject({circle: 1});

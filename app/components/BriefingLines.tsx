@@ -46,9 +46,6 @@ function useLineText({kind, text, detail, at}: BriefingLine): {body: string; cap
   switch (kind) {
     case 'lastInteraction':
       return {body: text || detail || t('contacts.briefing.noSummary')};
-    case 'ownerTask':
-    case 'contactTask':
-      return {body: text, caption: day && t('contacts.briefing.due', {day})};
     case 'birthday':
     case 'anniversary':
       return {body: t(`contacts.dates.kinds.${kind}`), caption: day};

@@ -171,7 +171,7 @@ function listProfileLines({contact, enrichment}: BriefingInput): BriefingLine[] 
   const description = headline || (currentRole && formatProfileEntry(currentRole)) || summary;
   const source: BriefingSource = {type: 'enrichment', id: contact.id};
   return [
-    createLine('profile', [description, location].filter(Boolean).join(' · '), source),
+    createLine('profile', [description, location].filter(Boolean).join('\n'), source),
     createLine('interests', interests.join(', '), source),
   ].filter(({text}) => text);
 }

@@ -67,9 +67,10 @@ export function searchEntries(entries: ContactEntry[], query: string): ContactEn
 export function findSimilarContact(
   entries: ContactEntry[],
   contacts: Record<string, Contact>,
-  fields: Required<IdentityFields> & {id: string},
+  fields: IdentityFields & {id: string},
 ): Duplicate<Contact> | null {
-  const values = [fields.name, ...fields.emails, ...fields.phones]
+  const {name = '', emails = [], phones = []} = fields;
+  const values = [name, ...emails, ...phones]
     .filter(value => value.trim())
     .map(value => `\n${normalizeText(value.trim())}\n`);
   const profileKey = getProfileKey(fields.profileUrl ?? '');
@@ -81,5 +82,5 @@ export function findSimilarContact(
     )
     .flatMap(({id}) => (id === fields.id ? [] : contacts[id]));
   const index = createDuplicateIndex(candidates);
-  return index.findDuplicate(fields) ?? index.findDuplicate({name: fields.name});
+  return index.findDuplicate(fields) ?? index.findDuplicate({name});
 }

@@ -14,6 +14,7 @@ export interface VCardFields {
   emails?: string[];
   phones?: string[];
   urls?: string[];
+  tags?: string[];
   note?: string | null;
   importantDates?: ImportantDateFields[];
   photoDataUri?: string | null;
@@ -54,6 +55,7 @@ export function formatVCard({
   emails = [],
   phones = [],
   urls = [],
+  tags = [],
   note,
   importantDates = [],
   photoDataUri,
@@ -69,6 +71,7 @@ export function formatVCard({
     ...phones.map(phone => `TEL;TYPE=VOICE:${escapeContentText(phone)}`),
     ...urls.map(url => `URL:${url.replace(/[\s\p{Cc}]/gu, encodeURIComponent)}`),
     ...importantDates.flatMap(formatDateLines),
+    tags.length > 0 && `CATEGORIES:${tags.map(escapeContentText).join(',')}`,
     note && `NOTE:${escapeContentText(note)}`,
     photoDataUri && formatPhotoLine(photoDataUri),
     'END:VCARD',

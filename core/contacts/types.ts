@@ -9,6 +9,7 @@ export interface Contact {
   name: string;
   /** `photos/{id}`: the path of a `Photo`, relative to the owner's user document. */
   photoUrl: string | null;
+  /** In lower case. */
   emails: string[];
   /** E.164 numbers. */
   phones: string[];

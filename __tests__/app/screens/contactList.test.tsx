@@ -70,7 +70,7 @@ test('a long press starts a selection', async () => {
 test('Undo gives each selected contact its own circle back', async () => {
   const {getRecords} = await openContacts();
   await selectAllContacts();
-  await pressButton('Closeness');
+  await pressElement(screen.getAllByRole('button', {name: 'Circle'}).at(-1));
   await pressButton(/^Circle 1/);
   expect(getRecords().contacts).toMatchObject({maya: {circle: 1}, zoe: {circle: 1}});
 

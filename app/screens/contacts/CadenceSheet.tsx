@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {CADENCE_PRESETS} from '../../../core/contacts/cadence';
 import {CONTACT_LIMITS} from '../../../core/contacts/limits';
 import {cadenceDaysSchema} from '../../../core/contacts/schemas';
@@ -41,12 +42,13 @@ function CadenceOptions({value, onChange}: CadenceProps): ReactElement {
       <AppText color="secondary">{t('contacts.cadence.explanation')}</AppText>
       <Row isWrapping gap={SPACING.small}>
         {OPTIONS.map(cadenceDays => (
-          <Chip
-            key={String(cadenceDays)}
-            label={formatCadence(cadenceDays)}
-            isSelected={cadenceDays === value}
-            onPress={() => onChange(cadenceDays)}
-          />
+          <View key={String(cadenceDays)} style={styles.option}>
+            <Chip
+              label={formatCadence(cadenceDays)}
+              isSelected={cadenceDays === value}
+              onPress={() => onChange(cadenceDays)}
+            />
+          </View>
         ))}
       </Row>
       <TextField
@@ -77,3 +79,5 @@ export function CadenceSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({option: {minWidth: '48%', flexGrow: 1}});

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {RADII} from '../../../core/design/tokens';
+import {RADII, type Tone} from '../../../core/design/tokens';
 import {AppText} from '../../components/AppText';
 import {Icon, type IconName} from '../../components/Icon';
 import {Touchable, type TouchableProps} from '../../components/Touchable';
@@ -9,6 +9,7 @@ import {useTheme} from '../../context/ThemeContext';
 interface CaptionedButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   label: string;
+  tone?: Tone;
   isFilled?: boolean;
 }
 
@@ -16,6 +17,7 @@ interface CaptionedButtonProps extends Omit<TouchableProps, 'children'> {
 export function CaptionedButton({
   icon,
   label,
+  tone = 'primary',
   isFilled,
   ...props
 }: CaptionedButtonProps): ReactElement {
@@ -23,7 +25,7 @@ export function CaptionedButton({
   return (
     <Touchable aria-label={label} style={styles.button} {...props}>
       <View style={[styles.circle, {backgroundColor: isFilled ? colors.fill : colors.tint}]}>
-        <Icon name={icon} size={22} color={isFilled ? 'onFill' : 'primary'} />
+        <Icon name={icon} size={22} color={isFilled ? 'onFill' : tone} />
       </View>
       <AppText variant="caption" color="secondary" isCentered maxFontSizeMultiplier={1.3}>
         {label}

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {buildPingUpdateWrites} from '../../../core/contacts/pingWrites';
 import {pingFormSchema, type PingFormValues} from '../../../core/contacts/schemas';
 import {type Ping, PING_CHANNELS, type PingChannel} from '../../../core/contacts/types';
+import {SPACING} from '../../../core/design/tokens';
 import {Card, RowGroup} from '../../components/Card';
 import {ContactAvatar} from '../../components/ContactAvatar';
 import {ContactPickerRow} from '../../components/ContactPicker';
@@ -94,7 +95,7 @@ function PingForm({ping, params}: {ping?: Ping; params: PingParams}): ReactEleme
         </RowGroup>
       </Field>
       <Field label={t('contacts.ping.channel')}>
-        <Card>
+        <Card style={{paddingHorizontal: SPACING.tiny}}>
           <Row role="radiogroup" gap={0}>
             {PING_CHANNELS.map(channel => (
               <CaptionedButton

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
-import {type ReactElement, useCallback, useMemo, useState} from 'react';
+import {type ReactElement, useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, type View} from 'react-native';
 import Animated, {useAnimatedRef, useSharedValue} from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import {type Circle, CIRCLES, type Contact} from '../../../../core/contacts/type
 import {SPACING} from '../../../../core/design/tokens';
 import {Chip, ChipBar} from '../../../components/Chip';
 import {ScreenSection} from '../../../components/Screen';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {selectActiveContacts} from '../../../redux/selectors/contactSelectors';
 import {selectNow} from '../../../redux/slices/environmentSlice';
@@ -51,6 +52,14 @@ export function CirclesView({onOpenList}: CirclesViewProps): ReactElement {
     [dispatch],
   );
 
+  const scrollRef = useRef<ScrollView>(null);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  useEffect(() => {
+    if (isKeyboardVisible) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [isKeyboardVisible]);
+
   /** A crowded ring shows the contact that was just dropped, then the overdue ones. */
   function prioritizeContacts(contacts: Contact[]): Contact[] {
     const [dropped, others] = partition(contacts, ({id}) => id === droppedId);
@@ -73,7 +82,7 @@ export function CirclesView({onOpenList}: CirclesViewProps): ReactElement {
 
   return (
     <ScrollView
-      automaticallyAdjustKeyboardInsets
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>
       <Animated.View

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import type {Circle, Contact} from '../../../../core/contacts/types';
 import {RADII, SIZES} from '../../../../core/design/tokens';
 import {ContactAvatar} from '../../../components/ContactAvatar';
-import {Touchable} from '../../../components/Touchable';
+import {Icon} from '../../../components/Icon';
 import {useTheme} from '../../../context/ThemeContext';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectIsOverdue} from '../../../redux/selectors/contactSelectors';
@@ -17,7 +17,6 @@ import {type DropTarget, useAvatarDrag} from './useAvatarDrag';
 
 const DRAG_SCALE = 1.5;
 const TRANSITION = {duration: 200};
-const OVERDUE_RING_INSET = 3;
 
 export interface DropProps {
   target: DropTarget;
@@ -30,10 +29,20 @@ interface DraggableAvatarProps extends DropProps, Point {
   size: number;
 }
 
+function OverdueMarker(): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overdueRing, {borderColor: colors.warning}]}>
+      <View style={[styles.overdueIcon, {backgroundColor: colors.background}]}>
+        <Icon name="time" size={13} color="warning" />
+      </View>
+    </View>
+  );
+}
+
 export const DraggableAvatar = memo(
   ({contact, size, x, y, target, onDrop}: DraggableAvatarProps): ReactElement => {
     const {t} = useTranslation();
-    const {colors} = useTheme();
     const navigation = useNavigation();
     const isOverdue = useAppSelector(state => selectIsOverdue(state, contact.id));
     const {gesture, avatarRef, translation, hasMoved} = useAvatarDrag(target, circle =>
@@ -68,17 +77,14 @@ export const DraggableAvatar = memo(
           ref={avatarRef}
           collapsable={false}
           style={[styles.avatar, slotStyle, dragStyle]}>
-          <Touchable
+          <Pressable
+            role="button"
             aria-label={joinLabels(contact.name, isOverdue && t('contacts.list.overdue'))}
             hitSlop={Math.max(0, (SIZES.touchTarget - size) / 2)}
             onPress={openContact}>
-            <View style={isOverdue && [styles.overdueRing, {borderColor: colors.warning}]}>
-              <ContactAvatar
-                contact={contact}
-                size={isOverdue ? size - 2 * OVERDUE_RING_INSET : size}
-              />
-            </View>
-          </Touchable>
+            <ContactAvatar contact={contact} size={size} />
+            {isOverdue && <OverdueMarker />}
+          </Pressable>
         </Animated.View>
       </GestureDetector>
     );
@@ -87,5 +93,6 @@ export const DraggableAvatar = memo(
 
 const styles = StyleSheet.create({
   avatar: {position: 'absolute', top: 0, left: 0},
-  overdueRing: {borderRadius: RADII.pill, borderWidth: OVERDUE_RING_INSET - 1, padding: 1},
+  overdueRing: {borderRadius: RADII.pill, borderWidth: 2},
+  overdueIcon: {position: 'absolute', top: -5, right: -5, borderRadius: RADII.pill},
 });

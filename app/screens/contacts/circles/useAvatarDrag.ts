@@ -23,7 +23,7 @@ export interface DropTarget {
 interface AvatarDrag {
   gesture: PanGesture;
   avatarRef: AnimatedRef<View>;
-  /** The finger's offset in points, or null while the avatar is not dragged. */
+  /** The finger's offset in points, or null while the avatar is not touched. */
   translation: SharedValue<Point | null>;
   /** Whether the latest touch became a drag, so that its release is no tap. */
   hasMoved: SharedValue<boolean>;
@@ -40,6 +40,8 @@ export function useAvatarDrag(
   const hasMoved = useSharedValue(false);
   // The avatar's centre at the start of the touch, relative to the board's centre.
   const origin = useSharedValue<Point>({x: Infinity, y: Infinity});
+  // The gesture's own translation leaves out the distance that activated it.
+  const touchStart = useSharedValue<Point>({x: 0, y: 0});
 
   const playHoverHaptic = (): void => device.playHaptic('selection');
 
@@ -52,11 +54,13 @@ export function useAvatarDrag(
 
   const gesture = usePanGesture({
     minDistance: 4,
-    onBegin() {
+    onBegin({absoluteX, absoluteY}) {
       'worklet';
       const avatar = measure(avatarRef);
       const board = measure(boardRef);
       hasMoved.set(false);
+      touchStart.set({x: absoluteX, y: absoluteY});
+      translation.set({x: 0, y: 0});
       if (avatar && board) {
         origin.set({
           x: avatar.pageX + avatar.width / 2 - (board.pageX + board.width / 2),
@@ -64,20 +68,21 @@ export function useAvatarDrag(
         });
       }
     },
-    onUpdate({translationX, translationY}) {
+    onUpdate({absoluteX, absoluteY}) {
       'worklet';
+      const offset = {x: absoluteX - touchStart.get().x, y: absoluteY - touchStart.get().y};
       hasMoved.set(true);
-      translation.set({x: translationX, y: translationY});
+      translation.set(offset);
       const circle = findCircleAt({
-        x: (origin.get().x + translationX) / ringWidth,
-        y: (origin.get().y + translationY) / ringWidth,
+        x: (origin.get().x + offset.x) / ringWidth,
+        y: (origin.get().y + offset.y) / ringWidth,
       });
       if (circle !== hoveredCircle.get()) {
         hoveredCircle.set(circle);
         scheduleOnRN(playHoverHaptic);
       }
     },
-    onDeactivate({canceled}) {
+    onFinalize({canceled}) {
       'worklet';
       scheduleOnRN(finishDrag, canceled ? null : hoveredCircle.get());
       hoveredCircle.set(null);

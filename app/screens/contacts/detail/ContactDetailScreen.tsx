@@ -24,6 +24,8 @@ import {renderTimelineRow} from './TimelineRow';
 import {useOutreach} from './useOutreach';
 import {useTimelineSections} from './useTimelineSections';
 
+/** The scroll offset at which the name has left the screen. */
+const HEADING_HEIGHT = 130;
 const TABS = ['timeline', 'about', 'profile'] as const;
 export type ContactTab = (typeof TABS)[number];
 
@@ -36,6 +38,7 @@ function ContactDetail({contact, initialTab}: ContactDetailProps): ReactElement 
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [tab, setTab] = useState(initialTab);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
   const sections = useTimelineSections(contact.id);
   const {startOutreach, pingOfferElement} = useOutreach(contact);
 
@@ -67,7 +70,7 @@ function ContactDetail({contact, initialTab}: ContactDetailProps): ReactElement 
 
   return (
     <Screen>
-      <StackHeader>
+      <StackHeader title={isHeadingHidden ? contact.name : undefined}>
         <IconButton
           icon="create-outline"
           label={t('contacts.edit')}
@@ -81,6 +84,9 @@ function ContactDetail({contact, initialTab}: ContactDetailProps): ReactElement 
         renderItem={renderTimelineRow}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
+        onScroll={({nativeEvent}) =>
+          setIsHeadingHidden(nativeEvent.contentOffset.y > HEADING_HEIGHT)
+        }
       />
       {pingOfferElement}
     </Screen>

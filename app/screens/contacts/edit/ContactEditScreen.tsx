@@ -24,7 +24,7 @@ import {selectContactRecords} from '../../../redux/selectors/contactSelectors';
 import {evictPhoto} from '../../../redux/thunks/photoThunks';
 import {saveWrites} from '../../../redux/thunks/writeThunks';
 import {AddressFields} from './AddressFields';
-import {DuplicateWarning} from './DuplicateWarning';
+import {DuplicateAddressWarning, DuplicateNameWarning} from './DuplicateWarning';
 import {ImportantDatesField} from './ImportantDatesField';
 import {ContactPhotoField, RelationshipFields} from './PickerFields';
 
@@ -76,7 +76,7 @@ function ContactForm({existingContact}: {existingContact?: Contact}): ReactEleme
         autoCorrect={false}
         autoFocus={!existingContact}
       />
-      <DuplicateWarning control={control} contactId={contact.id} />
+      <DuplicateNameWarning control={control} contactId={contact.id} />
       {(['title', 'company'] as const).map(name => (
         <FormTextField
           key={name}
@@ -87,18 +87,8 @@ function ContactForm({existingContact}: {existingContact?: Contact}): ReactEleme
         />
       ))}
       <SectionHeader title={t('contacts.fields.addresses')} />
-      <AddressFields control={control} name="phones" />
-      <AddressFields control={control} name="emails" />
-      <FormTextField
-        control={control}
-        name="profileUrl"
-        label={t('contacts.fields.profileUrl')}
-        placeholder={t('contacts.fields.profileUrlPlaceholder')}
-        icon="link-outline"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <AddressFields control={control} />
+      <DuplicateAddressWarning control={control} contactId={contact.id} />
       <SectionHeader title={t('contacts.fields.relationship')} />
       <RelationshipFields control={control} />
       <ImportantDatesField control={control} contactId={contact.id} />

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useDeferredValue, useMemo} from 'react';
+import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {findSimilarContact} from '../../../../core/contacts/contactSearch';
+import type {IdentityFields} from '../../../../core/contacts/duplicates';
 import {normalizePhone} from '../../../../core/contacts/phones';
 import {Notice} from '../../../components/Notice';
 import {Touchable} from '../../../components/Touchable';
@@ -11,29 +12,15 @@ import {useAppSelector} from '../../../redux/hooks';
 import {selectContactEntries, selectContactMap} from '../../../redux/selectors/contactSelectors';
 import type {ControlProps} from './PickerFields';
 
-export function DuplicateWarning({
-  control,
-  contactId,
-}: ControlProps & {contactId: string}): ReactElement | null {
+interface WarningProps extends ControlProps {
+  contactId: string;
+}
+
+function DuplicateWarning(fields: IdentityFields & {id: string}): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {phoneRegion} = useUser();
   const entries = useAppSelector(selectContactEntries);
-  const contacts = useAppSelector(selectContactMap);
-  const values = useDeferredValue(
-    useWatch({control, name: ['name', 'company', 'profileUrl', 'emails', 'phones']}),
-  );
-  const duplicate = useMemo(() => {
-    const [name, company, profileUrl, emails, phones] = values;
-    return findSimilarContact(entries, contacts, {
-      id: contactId,
-      name,
-      company,
-      profileUrl,
-      emails: emails.map(({value}) => value),
-      phones: phones.flatMap(({value}) => normalizePhone(value, phoneRegion) ?? []),
-    });
-  }, [entries, contacts, contactId, values, phoneRegion]);
+  const duplicate = findSimilarContact(entries, useAppSelector(selectContactMap), fields);
   return (
     duplicate && (
       <Touchable
@@ -46,5 +33,26 @@ export function DuplicateWarning({
         />
       </Touchable>
     )
+  );
+}
+
+export function DuplicateNameWarning({control, contactId}: WarningProps): ReactElement {
+  const [name, company] = useWatch({control, name: ['name', 'company']});
+  return <DuplicateWarning id={contactId} name={name} company={company} />;
+}
+
+export function DuplicateAddressWarning({control, contactId}: WarningProps): ReactElement {
+  const {phoneRegion} = useUser();
+  const [emails, phones, profileUrl] = useWatch({
+    control,
+    name: ['emails', 'phones', 'profileUrl'],
+  });
+  return (
+    <DuplicateWarning
+      id={contactId}
+      emails={emails.map(({value}) => value)}
+      phones={phones.flatMap(({value}) => normalizePhone(value, phoneRegion) ?? [])}
+      profileUrl={profileUrl}
+    />
   );
 }

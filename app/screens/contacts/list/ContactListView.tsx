@@ -8,6 +8,7 @@ import {CardList, getRecordKey, type ListEntry} from '../../../components/CardLi
 import {Column, Row} from '../../../components/Layout';
 import {ScreenSection} from '../../../components/Screen';
 import {SearchField} from '../../../components/SearchField';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {usePreference} from '../../../hooks/usePreference';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectFilteredEntries} from '../../../redux/selectors/contactSelectors';
@@ -22,7 +23,7 @@ import {useSelection} from './useSelection';
 const MIN_INDEXED_CONTACT_COUNT = 15;
 
 interface ContactListViewProps extends FilterProps {
-  /** Shown unless the owner is selecting contacts. */
+  /** Shown unless the owner is selecting contacts or typing. */
   header: ReactElement;
 }
 
@@ -31,6 +32,7 @@ export function ContactListView({header, filter, onChange}: ContactListViewProps
   const listRef = useRef<FlashListRef<ListEntry<ContactEntry>>>(null);
   const [sortOrder, setSortOrder] = usePreference<ContactSortOrder>('contactSortOrder', 'name');
   const {selectedIds, setSelectedIds, toggleId} = useSelection();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const entries = useAppSelector(state => selectFilteredEntries(state, sortOrder, filter));
   const sections = useMemo(() => [{key: 'contacts', items: entries}], [entries]);
   const renderRow = useCallback(
@@ -49,7 +51,7 @@ export function ContactListView({header, filter, onChange}: ContactListViewProps
       {selectedIds ? (
         <SelectionHeader entries={entries} selectedIds={selectedIds} onChange={setSelectedIds} />
       ) : (
-        header
+        !isKeyboardVisible && header
       )}
       <ScreenSection>
         <Row gap={SPACING.small}>

@@ -90,7 +90,7 @@ export function SelectionToolbar({selectedIds, onChange}: SelectionProps): React
 
   const buttons = [
     {icon: 'pricetag', label: t('contacts.tags.title'), onPress: tagSheet.open},
-    {icon: 'disc', label: t('contacts.circles.closeness'), onPress: circleSheet.open},
+    {icon: 'disc', label: t('contacts.list.circle'), onPress: circleSheet.open},
     {icon: 'repeat', label: t('contacts.selection.cadence'), onPress: cadenceSheet.open},
     {
       icon: 'git-merge',
@@ -100,6 +100,7 @@ export function SelectionToolbar({selectedIds, onChange}: SelectionProps): React
     },
     {
       icon: 'trash',
+      tone: 'error',
       label: t('common.delete'),
       onPress: () => applyToSelection(deleteContacts(contacts)),
     },
