@@ -1,6 +1,7 @@
 import {startOfDay} from 'date-fns/startOfDay';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {addDays} from 'date-fns/addDays';
+import {getChangedFields} from '../records/applyWrites';
 import {HOUR_MS} from '../time/durations';
 import {getEventDays, getNextDayStart} from './agenda';
 import type {EventFormValues} from './schemas';
@@ -25,7 +26,7 @@ export function getNewEventValues(day: number, now: number): EventFormValues {
     startAt,
     endAt: startAt + HOUR_MS,
     allDay: false,
-    location: '',
+    location: null,
     attendees: [],
     notes: '',
     professional: false,
@@ -36,7 +37,7 @@ export function getEventValues(event: CalendarEvent): EventFormValues {
   const {title, startAt, endAt, allDay, location, attendees, notes, professional} = event;
   const {firstDay, lastDay} = getEventDays(event);
   const times = allDay ? {startAt: firstDay, endAt: getNextDayStart(lastDay)} : {startAt, endAt};
-  return {title, ...times, allDay, location: location ?? '', attendees, notes, professional};
+  return {title, ...times, allDay, location, attendees, notes, professional};
 }
 
 export function setAllDay({startAt, endAt}: EventPeriod, allDay: boolean): EventPeriod {
@@ -56,4 +57,16 @@ export function moveStart(period: EventPeriod, startAt: number): EventPeriod {
     ? addDays(startAt, differenceInCalendarDays(period.endAt, period.startAt)).getTime()
     : startAt + period.endAt - period.startAt;
   return {...period, startAt, endAt};
+}
+
+/** The fields of the period change together, so that edits from two devices cannot invert it. */
+export function getEventChanges(
+  initialValues: EventFormValues,
+  values: EventFormValues,
+  timeZone: string,
+): Partial<CalendarEvent> {
+  const changes = getChangedFields(initialValues, values);
+  const {startAt, endAt, allDay} = values;
+  const hasMoved = 'startAt' in changes || 'endAt' in changes || 'allDay' in changes;
+  return hasMoved ? {...changes, startAt, endAt, allDay, timeZone} : changes;
 }

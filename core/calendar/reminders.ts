@@ -50,8 +50,7 @@ export function listEventReminders(
   now: number,
 ): LocalReminder[] {
   return events
-    .filter(event => getFollowUpTime(event) > now && isMeeting(event))
-    .filter(({followUpSent, startAt}) => !followUpSent || startAt > now)
+    .filter(event => (event.followUpDueAt ?? now) > now && isMeeting(event))
     .sort((a, b) => a.startAt - b.startAt)
     .slice(0, MAX_SCHEDULED_MEETING_COUNT)
     .flatMap(event => [buildBriefingReminder(event, user), buildFollowUpReminder(event, user)])

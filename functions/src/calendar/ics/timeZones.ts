@@ -11,9 +11,10 @@ function isIanaZone(name: string | undefined): name is string {
   return name !== undefined && !isError(attempt(() => Intl.DateTimeFormat('en', {timeZone: name})));
 }
 
-/** Returns `+0530` for a name such as `(UTC+05:30) Chennai`. */
+/** Returns the offset in `name` in the one form that node-ical reads: `"(UTC+05:30)"`. */
 function findUtcOffset(name: string | undefined): string | undefined {
-  return name?.match(/[+-]\d\d:?\d\d/)?.[0].replace(':', '');
+  const [, hours, minutes] = /([+-]\d\d):?(\d\d)/.exec(name ?? '') ?? [];
+  return hours && `"(UTC${hours}:${minutes})"`;
 }
 
 /**
@@ -34,6 +35,11 @@ export function createZoneNormalizer(
   );
 
   const resolveZone = memoize((name: string): string => {
+    // Some producers put their own prefix before an IANA name.
+    const ianaName = /^\/.*?\/([A-Z][a-z]+\/.+)$/.exec(name)?.[1];
+    if (isIanaZone(ianaName)) {
+      return ianaName;
+    }
     const definition = definitions.get(name);
     const isCustom = /^(tzone:|Customized Time Zone|\(no TZ)/.test(name);
     const namedZone = isCustom
