@@ -73,3 +73,9 @@ export function buildImageDataUri(base64: string): string | null {
   )?.[1];
   return type && !/[^A-Za-z0-9+/=]/.test(base64) ? `data:image/${type};base64,${base64}` : null;
 }
+
+/** Accepts a web address, a data URI or bare base64, each with any folding and escaping. */
+export function parsePhotoUri(text: string): string | null {
+  const value = text.replace(/[\s\\]/g, '');
+  return /^https?:/i.test(value) ? value : buildImageDataUri(value.slice(value.indexOf(',') + 1));
+}

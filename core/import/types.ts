@@ -17,6 +17,8 @@ export interface ContactImport {
   skippedCount: number;
   /** The contacts that Undo has deleted. */
   removedCount: number;
+  /** Advances with each batch's writes, so that no batch is applied twice. */
+  nextBatchIndex: number;
   createdAt: number;
 }
 

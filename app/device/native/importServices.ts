@@ -1,6 +1,7 @@
 import {Linking} from 'react-native';
 import {AUTHORIZATION_LINK} from '../../../core/providers/authorizationLink';
 import type {ImportDeviceServices} from '../importServices';
+import {addressBook} from './addressBook';
 
 export function createImportServices(): ImportDeviceServices {
   let resolveAuthorization: ((link: string | null) => void) | undefined;
@@ -11,6 +12,7 @@ export function createImportServices(): ImportDeviceServices {
   });
 
   return {
+    addressBook,
     authorizeInBrowser: url =>
       new Promise((resolve, reject) => {
         resolveAuthorization?.(null);

@@ -1,4 +1,5 @@
-import type {ImportDeviceServices} from '../../../app/device/importServices';
+import type {AddressBookAccess, ImportDeviceServices} from '../../../app/device/importServices';
+import {FakeAddressBook} from '../../device/fakeAddressBook';
 
 function authorizeInBrowser(url: string): Promise<string> {
   const popup = window.open(url, 'authorization', 'popup,width=420,height=560');
@@ -14,5 +15,7 @@ function authorizeInBrowser(url: string): Promise<string> {
 }
 
 export function createImportServices(): ImportDeviceServices {
-  return {authorizeInBrowser};
+  // Set this key to `denied` or `limited` to see those states.
+  const access = localStorage.getItem('addressBookAccess') as AddressBookAccess | null;
+  return {authorizeInBrowser, addressBook: new FakeAddressBook(access ?? 'granted')};
 }

@@ -18,7 +18,7 @@ function buildEndpoints(baseUrl: string): ProviderEndpoints {
 export function createDevProviderServices(
   serverUrl: string = getLoopbackUrl(PORTS.providers),
 ): ProviderServices {
-  return createProviderServices(
+  const services = createProviderServices(
     {
       ENCRYPTION_KEY: Buffer.alloc(32, 'development').toString('base64'),
       OAUTH_REDIRECT_URL: `${EMULATOR_CONFIG.apiUrl}/providers/callback`,
@@ -32,4 +32,5 @@ export function createDevProviderServices(
       microsoft: {...buildEndpoints(`${serverUrl}/microsoft`), revocationUrl: null},
     },
   );
+  return {...services, photoOrigins: [serverUrl]};
 }

@@ -9,6 +9,10 @@ const SAMPLE_LENGTH = 500_000;
 const MAX_HEADER_LENGTH = 80;
 /** Cells past this index are joined into the last column. */
 const MAX_COLUMN_INDEX = 499;
+/** A row of dashes or similar marks is a rule, not content. */
+const CONTENT = /[^\s`~*=_.:-]/;
+const TOTAL_ROW =
+  /^((grand )?totale?|count|sum|summe|gesamt|totaal|итого|合計)( \p{L}+)?[: ][\d ,.]{0,600}\d[\p{L} ]{0,20}$/iu;
 /** An e-mail address, a web address or a long number, none of which a header has. */
 const DATA_VALUE = /\S@\S|:\/\/|(\d[ ()./-]{0,2}){7}/;
 
@@ -44,6 +48,12 @@ function cleanCell(cell: string): string {
   return text && text.replace(/^="(.*)"$|^'(?=[=+@-]|\d+$)/, '$1');
 }
 
+/** People type `a, "b, c"`, where the parser would not take the quote as the start of a value. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  const quotedValue = `"[^"\\n${delimiter}][^"\\n]{0,2000}"(?:[${delimiter}]|$)`;
+  return text.replace(new RegExp(`[${delimiter}] {1,20}(?=${quotedValue})`, 'gm'), delimiter);
+}
+
 /** Calls `visitRow` for each row with content until it returns false. Returns `malformedRowNumber`. */
 function visitRows(
   text: string,
@@ -52,7 +62,7 @@ function visitRows(
 ): number | null {
   let rowNumber = 0;
   let malformedRowNumber: number | null = null;
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
     delimiter,
     newline: '\n',
     step({data, errors}, parser) {
@@ -65,7 +75,7 @@ function visitRows(
       ) {
         malformedRowNumber = rowNumber;
         parser.abort();
-      } else if (cells.some(Boolean) && !visitRow({rowNumber, cells})) {
+      } else if (cells.some(cell => CONTENT.test(cell)) && !visitRow({rowNumber, cells})) {
         parser.abort();
       }
     },
@@ -148,6 +158,9 @@ export function readTable(fileText: string, options: TableOptions): Table {
     }
     return rows.length <= options.maxRowCount;
   });
+  if (TOTAL_ROW.test(rows.at(-1)?.cells.join(' ').trim() ?? '')) {
+    rows.pop();
+  }
   const headers = Array.from({length: columnCount}, (_, index) =>
     (headerCells[index] ?? '').slice(0, MAX_HEADER_LENGTH).replace(/\s+/g, ' '),
   );

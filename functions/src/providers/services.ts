@@ -21,6 +21,8 @@ export interface ProviderServices {
   secretCipher: SecretCipher | null;
   /** Only the providers whose settings are complete. */
   oauthClients: Partial<Record<Provider, OAuthClient>>;
+  /** The only origins from which the server downloads a photo that a contact links to. */
+  photoOrigins: string[];
 }
 
 const PRODUCTION_ENDPOINTS: Record<Provider, ProviderEndpoints> = {
@@ -56,6 +58,7 @@ export function createProviderServices(
 
   return {
     secretCipher: encryptionKey ? createSecretCipher(encryptionKey) : null,
+    photoOrigins: [3, 4, 5, 6].map(index => `https://lh${index}.googleusercontent.com`),
     oauthClients: {
       google: createClient('google', settings.GOOGLE_CLIENT_ID, settings.GOOGLE_CLIENT_SECRET),
       microsoft: createClient(

@@ -6,6 +6,7 @@ import {
   createRawContact,
   getDateKind,
   joinParts,
+  parsePhotoUri,
 } from '../../../../core/import/rawContacts';
 import type {RawContact} from '../../../../core/import/types';
 import type {TableRow} from '../../files/readTable';
@@ -63,7 +64,7 @@ function addValue(
       contact.notes.push(value);
       return;
     case 'photo':
-      contact.photoUri = value;
+      contact.photoUri = parsePhotoUri(value);
   }
 }
 

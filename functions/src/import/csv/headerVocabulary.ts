@@ -78,10 +78,7 @@ const FIELDS_BY_KEY = new Map(
 /** Parts of normalized headers. The first match wins. */
 const FIELD_PATTERNS: [RegExp, ColumnField][] = [
   // Google's label columns are read with their value columns.
-  [
-    /\d (type|label)$|(mail|messagerie|correo|posta|phone).*\b(type?|tipo)\b|\b(type|tipo)\b.*(mail|messagerie|correo|posta)|メール.*種類|邮件.*类型|тип.*почты/,
-    'ignored',
-  ],
+  [/(\d|mail|phone) (type|label)$/, 'ignored'],
   // Somebody else's data, or data about an address or a number.
   [
     /assist|asistente|manager|spouse|partner|parent|emergency|referr|owner|phonetic|yomi|fax|telecopie|faks|факс|传真|傳真|팩스/,

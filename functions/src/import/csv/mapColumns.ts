@@ -83,6 +83,9 @@ function resolveField(column: Column, columns: Column[]): ColumnField | null {
         : resolveNameField(column, columns);
     case 'title':
       return isHonorificColumn(column, columns) ? 'details' : 'title';
+    case 'email':
+      // In each language, Outlook has a column for the type of each address.
+      return hasMostly(column, value => /^(smtp|ex)$/i.test(value)) ? 'ignored' : 'email';
     case 'phone':
       return hasMostly(column, value => /^(\d{1,3}|yes|no|true|false)$/i.test(value)) &&
         !/phone/i.test(column.header)

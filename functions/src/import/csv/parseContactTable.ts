@@ -86,10 +86,14 @@ export function parseContactTable(
     ? 'monthFirst'
     : 'dayFirst';
   const rowColumns = buildRowColumns(table.headers, fields);
+  // For a closed account, LinkedIn exports a row with nothing but the date of the connection.
+  const contactRows = table.rows.filter(({cells}) =>
+    cells.some((cell, index) => cell && !['details', 'ignored'].includes(fields[index])),
+  );
 
   return {
     source: table.headers.map(getHeaderKey).includes('connectedon') ? 'linkedin' : 'csv',
-    rawContacts: table.rows.map(row =>
+    rawContacts: contactRows.map(row =>
       convertRow(row, rowColumns, dateOrder ?? confirmedOrder ?? regionalOrder),
     ),
     table: {

@@ -4,10 +4,10 @@ import {
   addDetail,
   addPhone,
   addSingleValue,
-  buildImageDataUri,
   createRawContact,
   getDateKind,
   joinParts,
+  parsePhotoUri,
 } from '../../../../core/import/rawContacts';
 import type {RawContact} from '../../../../core/import/types';
 import {addDateText} from '../parseDateText';
@@ -24,11 +24,6 @@ const METADATA_PROPERTY = new RegExp(
 );
 const VENDOR_PREFIX = /^X-(MS-|EVOLUTION-|KADDRESSBOOK-X-)?/;
 const ANDROID_EVENT_LABELS: Partial<Record<string, string>> = {1: 'anniversary', 3: 'birthday'};
-
-function readPhotoUri({rawValue}: CardProperty): string | null {
-  const value = rawValue.replace(/[\s\\]/g, '');
-  return /^https?:/i.test(value) ? value : buildImageDataUri(value.slice(value.indexOf(',') + 1));
-}
 
 function readDateText(property: CardProperty): string {
   const omittedYear = getParameter(property, 'X-APPLE-OMIT-YEAR');
@@ -101,9 +96,12 @@ function addProperty(contact: RawContact, property: CardProperty, label: string)
       contact.notes.push(readText(property));
       return;
     case 'CATEGORIES':
-      return readComponents(property, ',').forEach(tag => contact.tags.push(tag));
+      // Thunderbird and Gmail escape the commas between categories too.
+      return readText(property)
+        .split(',')
+        .forEach(tag => contact.tags.push(tag));
     case 'PHOTO':
-      contact.photoUri ??= readPhotoUri(property);
+      contact.photoUri ??= parsePhotoUri(property.rawValue);
       return;
     default:
       // A name with digits is a vendor's code, which would mean nothing as a label.

@@ -43,11 +43,11 @@ function decodeValue(property: CardProperty): string {
 }
 
 /** Returns the decoded value, split at each `separator` that is not escaped. */
-export function readComponents(property: CardProperty, separator: ';' | ',' | null): string[] {
+export function readComponents(property: CardProperty, separator: ';' | null): string[] {
   // Quoted-printable has its own line breaks, so there `C:\new` is not an escape sequence.
   const tokenPattern = QUOTED_PRINTABLE.test(property.parameters)
-    ? /(\\?[;,])/
-    : /(\\[\\nN;,:"]|[;,])/;
+    ? /(\\[;,]|;)/
+    : /(\\[\\nN;,:"]|;)/;
   const components = [''];
   decodeValue(property)
     .split(tokenPattern)

@@ -1,0 +1,159 @@
+import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
+import {countTags} from '../../../core/contacts/tags';
+import {splitIntoBatches} from '../../../core/import/batches';
+import {deriveImportId} from '../../../core/import/importIds';
+import {
+  buildImportBatchWrites,
+  buildImportStartWrites,
+  createContactImport,
+} from '../../../core/import/importWrites';
+import {
+  createImportPlanner,
+  type ImportEntry,
+  type PreviewRow,
+  type RowAction,
+} from '../../../core/import/planImport';
+import type {ContactImport} from '../../../core/import/types';
+import {buildUndoBatchWrites} from '../../../core/import/undoWrites';
+import {buildUpdateWrite} from '../../../core/records/writes';
+import type {AddressBook} from '../../device/importServices';
+import type {PersistedCache, Table} from '../../sync/persistedCache';
+import {mapInTimeSlices} from '../../utils/mapInTimeSlices';
+import {selectRecord, selectRecords, selectRejectedWrites} from '../selectors/recordSelectors';
+import type {AppThunk} from '../store';
+import type {ImportPreview} from './importPreviewThunks';
+import {saveWrites} from './writeThunks';
+
+/** The part of an import that this phone has yet to queue. */
+interface ImportJob {
+  batchCount: number;
+  nextBatchIndex: number;
+}
+
+export function getImportJobTable(cache: PersistedCache): Table<ImportJob> {
+  return cache.getTable('importJobs');
+}
+
+function getBatchTable(cache: PersistedCache, importId: string): Table<ImportEntry[]> {
+  return cache.getTable(`importBatches/${importId}`);
+}
+
+/** Stores the selected rows on the phone and resolves to the import's id. A worker sends them. */
+export function startImport(
+  {rows, source, contentId}: ImportPreview,
+  getAction: (row: PreviewRow) => RowAction,
+  tags: string[],
+): AppThunk<Promise<string>> {
+  return async (dispatch, getState, {account, cache}) => {
+    const {contacts, imports} = selectRecords(getState());
+    const planner = createImportPlanner(
+      tags,
+      countTags(Object.values(contacts)).map(({tag}) => tag),
+    );
+    await mapInTimeSlices(rows, row => planner.addRow(row, getAction(row)));
+    const entries = planner.listEntries();
+    const batches = splitIntoBatches(entries);
+    const id = deriveImportId(contentId, imports);
+    for (const index of range(batches.length)) {
+      await getBatchTable(cache, id).write({[index]: batches[index]});
+    }
+
+    // The worker drops a job without an import record, so both are written in one turn.
+    const jobWrite = getImportJobTable(cache).write({
+      [id]: {batchCount: batches.length, nextBatchIndex: 0},
+    });
+    const totalCount = sumBy(entries, 'rowCount');
+    const contactImport = createContactImport({
+      id,
+      source,
+      totalCount,
+      skippedCount: rows.length - totalCount,
+      createdAt: Date.now(),
+    });
+    dispatch(saveWrites(buildImportStartWrites(account.id, contactImport)));
+    await jobWrite;
+    return id;
+  };
+}
+
+/** Also stops an import that is still running. */
+export function undoImport(importId: string): AppThunk {
+  return saveWrites([buildUpdateWrite('imports', importId, {status: 'undoing'})]);
+}
+
+async function loadPendingPhoto(
+  addressBook: AddressBook,
+  entry: ImportEntry,
+): Promise<ImportEntry> {
+  const {fields} = entry;
+  return fields.pendingPhotoUri
+    ? {
+        ...entry,
+        fields: {...fields, photoDataUri: await addressBook.readPhoto(fields.pendingPhotoUri)},
+      }
+    : entry;
+}
+
+function advanceJob(
+  importId: string,
+  {batchCount, nextBatchIndex: index}: ImportJob,
+): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, {account, cache, device, writeQueue}) => {
+    if (index > 0) {
+      await writeQueue.waitUntilSent();
+    }
+    const batchTable = getBatchTable(cache, importId);
+    const storedEntries = await batchTable.read(String(index));
+    const entries =
+      storedEntries &&
+      (await Promise.all(storedEntries.map(entry => loadPendingPhoto(device.addressBook, entry))));
+    const contactImport = selectRecord(getState(), 'imports', importId);
+    if (!entries || contactImport?.status !== 'importing') {
+      await batchTable.clear();
+      await getImportJobTable(cache).remove(importId);
+      return;
+    }
+    // The app can have been closed after queueing this batch and before advancing the job.
+    if (contactImport.nextBatchIndex <= index) {
+      const batch = {index, entries, isLast: index === batchCount - 1};
+      await writeQueue.enqueue(
+        buildImportBatchWrites(selectRecords(getState()), account.id, contactImport, batch),
+      );
+    }
+    await getImportJobTable(cache).write({[importId]: {batchCount, nextBatchIndex: index + 1}});
+  };
+}
+
+export function isImportActive({status}: ContactImport): boolean {
+  return status === 'importing' || status === 'undoing';
+}
+
+function advanceUndo(importId: string): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, {writeQueue}) => {
+    await writeQueue.waitUntilSent();
+    const records = selectRecords(getState());
+    await writeQueue.enqueue(buildUndoBatchWrites(records, records.imports[importId]));
+  };
+}
+
+/**
+ * Queues one batch of an import or an Undo, and resolves to false when there is none. The queue
+ * holds one batch at a time, so the owner's own writes never wait for more.
+ */
+export function queueNextImportBatch(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, {cache}) => {
+    const [jobEntry] = Object.entries((await getImportJobTable(cache).readAll()).rows);
+    // A rejected batch would be built again and again, so Undo waits for the owner's Retry or Discard.
+    const rejectedIds = selectRejectedWrites(getState()).map(({writes}) => writes[0].id);
+    const undoingImport = Object.values(selectRecords(getState()).imports).find(
+      ({id, status}) => status === 'undoing' && !rejectedIds.includes(id),
+    );
+    if (jobEntry) {
+      await dispatch(advanceJob(...jobEntry));
+    } else if (undoingImport) {
+      await dispatch(advanceUndo(undoingImport.id));
+    }
+    return Boolean(jobEntry ?? undoingImport);
+  };
+}

@@ -1,0 +1,114 @@
+import pick from 'lodash/pick';
+import uniqBy from 'lodash/uniqBy';
+import {createContact} from '../contacts/createContact';
+import {CONTACT_LIMITS} from '../contacts/limits';
+import {appendNotes, buildMergeFieldWrites} from '../contacts/mergeFields';
+import {getDisplayName} from '../contacts/names';
+import {getTagKey} from '../contacts/tags';
+import type {Contact} from '../contacts/types';
+import {applyWrites} from '../records/applyWrites';
+import labels from './locales/en.json';
+import {haveConflictingNames, type MergeTarget, type RowDuplicate} from './matchRows';
+import {formatDetails, getDateKey} from './normalizeContact';
+import {getStorableFields, type StorableFields} from './storableFields';
+import type {ImportedContact} from './types';
+
+export const CONTACT_FIELDS = [
+  'name',
+  'emails',
+  'phones',
+  'company',
+  'title',
+  'profileUrl',
+  'tags',
+  'notes',
+] as const;
+
+export type RowAction = 'create' | 'merge' | 'skip';
+
+export interface PreviewRow {
+  index: number;
+  contact: ImportedContact;
+  duplicate: RowDuplicate | null;
+}
+
+/** All selected rows that end up in one contact. */
+export interface ImportEntry {
+  /** The index of the first of those rows. */
+  rowIndex: number;
+  rowCount: number;
+  /** The existing contact to merge into, or null to create one. */
+  contactId: string | null;
+  fields: StorableFields;
+}
+
+export interface ImportPlanner {
+  addRow(row: PreviewRow, action: RowAction): void;
+  listEntries(): ImportEntry[];
+}
+
+export function getDefaultAction({contact, duplicate}: PreviewRow): RowAction {
+  if (duplicate) {
+    return duplicate.isSharedValue ? 'create' : 'merge';
+  }
+  return contact.validationErrors.length > 0 ? 'skip' : 'create';
+}
+
+/** A row without a name, a company, an e-mail address and a phone cannot be stored as it is. */
+export function isImportable({validationErrors}: ImportedContact): boolean {
+  return validationErrors.every(({field}) => field !== 'name');
+}
+
+function combineFields(first: StorableFields, second: StorableFields): StorableFields {
+  const contact = createContact({...pick(first, CONTACT_FIELDS), ownerId: '', createdAt: 0});
+  const otherName = haveConflictingNames(first, second)
+    ? formatDetails([{label: labels.name, value: second.name}])
+    : '';
+  const writes = buildMergeFieldWrites(contact, {
+    ...pick(second, CONTACT_FIELDS),
+    notes: appendNotes(second.notes, otherName),
+  });
+  return {
+    ...pick(applyWrites(contact, writes) as Contact, CONTACT_FIELDS),
+    importantDates: uniqBy([...first.importantDates, ...second.importantDates], getDateKey),
+    photoDataUri: first.photoDataUri ?? second.photoDataUri,
+    pendingPhotoUri: first.pendingPhotoUri ?? second.pendingPhotoUri,
+  };
+}
+
+/** Groups rows by the contact that they end up in. Tags take the spelling of `existingTags`. */
+export function createImportPlanner(addedTags: string[], existingTags: string[]): ImportPlanner {
+  const entries = new Map<MergeTarget, ImportEntry>();
+  const tagsByKey = new Map(existingTags.map(tag => [getTagKey(tag), tag]));
+
+  function resolveTag(tag: string): string {
+    const spelling = tagsByKey.get(getTagKey(tag)) ?? tag;
+    tagsByKey.set(getTagKey(tag), spelling);
+    return spelling;
+  }
+
+  return {
+    addRow({index, contact, duplicate}, action) {
+      if (action === 'skip') {
+        return;
+      }
+      const tags = [...new Set([...addedTags, ...contact.tags].map(resolveTag))];
+      const fields = {...getStorableFields(contact), tags: tags.slice(0, CONTACT_LIMITS.tagCount)};
+      const target = action === 'merge' && duplicate ? duplicate.target : index;
+      const entry = entries.get(target);
+      entries.set(
+        target,
+        entry
+          ? {...entry, rowCount: entry.rowCount + 1, fields: combineFields(entry.fields, fields)}
+          : {
+              rowIndex: index,
+              rowCount: 1,
+              contactId: typeof target === 'string' ? target : null,
+              fields,
+            },
+      );
+    },
+    listEntries: () =>
+      [...entries.values()].filter(({contactId, fields}) => contactId ?? getDisplayName(fields)),
+  };
+}
