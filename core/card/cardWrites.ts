@@ -1,11 +1,13 @@
-import compact from 'lodash/compact';
 import type {User} from '../account/types';
 import {buildPhotoReplacement} from '../contacts/photos';
 import {buildCreateWrite, buildUpdateWrite, type UpdateWrite, type Write} from '../records/writes';
 import {type Card, CARD_ID, type CardFields} from './types';
 
-/** The card that the owner sees before the first change, which stores it. */
-export function createDefaultCard({id, name, email}: Pick<User, 'id' | 'name' | 'email'>): Card {
+/**
+ * The card that the owner sees before the first change, which stores it. It omits the sign-in
+ * address, which one tap on the Public switch would otherwise publish.
+ */
+export function createDefaultCard({id, name}: Pick<User, 'id' | 'name'>): Card {
   return {
     id: CARD_ID,
     ownerId: id,
@@ -18,7 +20,7 @@ export function createDefaultCard({id, name, email}: Pick<User, 'id' | 'name' | 
       title: '',
       company: '',
       bio: '',
-      emails: compact([email]),
+      emails: [],
       phones: [],
       links: [],
     },

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildCard} from '../../support/cardFactory';
+import {getPhotoId} from '../../../core/contacts/photos';
+import {buildCard, PNG_DATA_URI} from '../../support/cardFactory';
 import {
   createFakeBackend,
   enterText,
@@ -36,8 +37,9 @@ test('the QR code stays covered while the server has not confirmed', async () =>
 });
 
 test('the QR code shows once the server has confirmed', async () => {
-  const {backend} = await renderCard(false);
+  const backend = createFakeBackend({cards: [buildCard({slug: 'abc', url: CARD_URL})]});
   backend.database.commit.mockResolvedValue();
+  await renderApp({path: 'card', backend});
 
   await togglePublic();
 
@@ -97,4 +99,17 @@ test('saving the first edit stores a private card', async () => {
     public: false,
     fields: {phones: ['+442079460958']},
   });
+});
+
+test('a picked photo is saved with the card', async () => {
+  const {device, getRecords} = await renderApp({path: 'card'});
+  jest.spyOn(device, 'pickPhoto').mockResolvedValue({status: 'picked', dataUri: PNG_DATA_URI});
+  await pressButton(/^Add your details/);
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+
+  await pressButton('Save');
+
+  const {cards, photos} = getRecords();
+  expect(photos[getPhotoId(cards.card.photoUrl)].dataUri).toBe(PNG_DATA_URI);
 });

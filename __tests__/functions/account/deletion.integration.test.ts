@@ -69,17 +69,16 @@ async function hasAuthUser({services}, uid) {
 
 test('after a finished deletion the database holds exactly the other account', async () => {
   const backend = await startBackend();
-  await fillAccount(backend, await backend.createAccount());
-  const initialPaths = await listDocumentPaths(backend.services.firestore);
   await fillAccount(backend, backend.account);
+  const expectedPaths = await listDocumentPaths(backend.services.firestore);
+  const deletedAccount = await backend.createAccount();
+  await fillAccount(backend, deletedAccount);
 
-  await backend.requestDeletion();
+  await deletedAccount.request('POST', '/account/deletion');
   await backend.runJobs();
   await backend.advanceClock(2 * HOUR_MS);
 
-  expect(await listDocumentPaths(backend.services.firestore)).toEqual(
-    initialPaths.filter(path => path !== `users/${backend.account.ownerId}`),
-  );
+  expect(await listDocumentPaths(backend.services.firestore)).toEqual(expectedPaths);
 });
 
 test('deletion removes the Auth user', async () => {
@@ -164,9 +163,9 @@ describe('while the deletion marker exists', () => {
     expect(handler.handle).not.toHaveBeenCalled();
   });
 
-  test("an hour later, a running job's file is erased and the marker remains", async () => {
+  test('an hour later, a late server-only document is erased and the marker remains', async () => {
     const {services, account, advanceClock} = await startErasedBackend();
-    await saveFile(services, {ownerId: account.ownerId, fileId: 'late'}, Buffer.from('audio'));
+    await services.firestore.doc(`users/${account.ownerId}/unlisted/late`).set({});
 
     await advanceClock(HOUR_MS);
 

@@ -45,6 +45,7 @@ test('an independent parser reads the vCard', async () => {
   const {fetchCard} = await publishCard({
     name: 'Zoë Rossi',
     bio: 'Coffee, tea\nclimbing',
+    emails: ['alex@example.com'],
     phones: ['+442079460958'],
   });
 

@@ -63,6 +63,8 @@ function LoadedCard(): ReactElement {
   const card = useAppSelector(selectCard);
   const imageUri = usePhoto(card.photoUrl);
   const {statusText, publicUrl, setPublic} = useCardVisibility();
+  const {bio, emails, phones, links} = card.fields;
+  const hasDetails = [bio, emails, phones, links].some(({length}) => length > 0);
   return (
     <>
       <CardFace fields={card.fields} imageUri={imageUri}>
@@ -77,12 +79,22 @@ function LoadedCard(): ReactElement {
           subtitle={statusText}
           control={<Toggle label={t('card.public')} isOn={card.public} onChange={setPublic} />}
         />
-        <ListRow
-          icon="eye"
-          title={t('card.preview')}
-          subtitle={t('card.previewHint')}
-          onPress={() => navigation.navigate('CardPreview')}
-        />
+        {hasDetails ? (
+          <ListRow
+            icon="eye"
+            title={t('card.preview')}
+            subtitle={t('card.previewHint')}
+            onPress={() => navigation.navigate('CardPreview')}
+          />
+        ) : (
+          <ListRow
+            icon="create"
+            tone="accent"
+            title={t('card.addDetails')}
+            subtitle={t('card.addDetailsHint')}
+            onPress={() => navigation.navigate('CardEdit')}
+          />
+        )}
       </RowGroup>
     </>
   );

@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {profileSchema} from '../../../core/account/schemas';
-import {AppText} from '../../components/AppText';
 import {RowGroup} from '../../components/Card';
 import {FormScreen} from '../../components/FormScreen';
 import {FormTextField} from '../../components/FormTextField';
@@ -48,12 +47,9 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElemen
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <AppText variant="caption" color="secondary">
-        {t('settings.profile.nameHint')}
-      </AppText>
       <SectionHeader title={t('settings.profile.signIn')} />
       <RowGroup>
-        <ListRow icon="mail" title={email} subtitle={methodNames.join(', ')} />
+        <ListRow icon="mail" title={methodNames.join(', ')} subtitle={email} />
       </RowGroup>
     </FormScreen>
   );

@@ -28,6 +28,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
             leading={<OwnerAvatar size={56} />}
             title={name}
             subtitle={email}
+            subtitleLineCount={1}
             onPress={() => navigation.navigate('Profile')}
           />
         </RowGroup>
