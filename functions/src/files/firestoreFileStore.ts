@@ -1,5 +1,6 @@
 import type {CollectionReference, DocumentReference, Firestore} from 'firebase-admin/firestore';
 import {getRecordPath} from '../../../core/records/collections';
+import {assertAccountActive, getDeletionMarkerRef} from '../platform/deletionMarker';
 import {type FileKey, FILES, type FileStore, type StoredFile} from './fileStore';
 
 export function createFirestoreFileStore(firestore: Firestore): FileStore {
@@ -19,7 +20,10 @@ export function createFirestoreFileStore(firestore: Firestore): FileStore {
     async createFile(key, descriptor, expiresAt) {
       const file: StoredFile = {...descriptor, expiresAt, isVerified: false, isRetained: false};
       await firestore.recursiveDelete(getChunksRef(key));
-      await getFileRef(key).set(file);
+      await firestore.runTransaction(async transaction => {
+        assertAccountActive(await transaction.get(getDeletionMarkerRef(firestore, key.ownerId)));
+        transaction.set(getFileRef(key), file);
+      });
     },
     async markVerified(key) {
       await getFileRef(key).update({isVerified: true});
