@@ -39,9 +39,13 @@ export function parseQuery(query: string): Clause[] {
   });
 }
 
+export function removeQuotationMarks(text: string): string {
+  return text.replace(QUOTATION_MARK_PATTERN, ' ').replace(/ +/g, ' ').trim();
+}
+
 /** Returns the query that matches `text` as one phrase. */
 export function quotePhrase(text: string): string {
-  return `"${text.replace(QUOTATION_MARK_PATTERN, ' ')}"`;
+  return `"${removeQuotationMarks(text)}"`;
 }
 
 /** Whether `tokenText`, a result of `buildTokenText`, has every clause. No clause matches nothing. */

@@ -7,20 +7,30 @@ const LEADING_CONTEXT_LENGTH = 24;
 const SNIPPET_LENGTH = 120;
 const ELLIPSIS = '…';
 
-/** Returns the part of `passageText` around its first match, cut between tokens. */
+/** Returns the offsets at which `text` can be cut without splitting a word such as `we're`. */
+function listBreakOffsets(text: string): number[] {
+  return [...text.matchAll(TOKEN_PATTERN)]
+    .filter(({0: token, index}) => text[index - 1] === ' ' || isUnsegmentedToken(token))
+    .map(({index}) => index);
+}
+
+/** Returns the part of `passageText` around its first match. */
 export function buildSnippet(passageText: string, query: string): Snippet {
   const text = passageText.replace(/\s+/g, ' ').trim();
   const ranges = findTextRanges(text, query);
   const [matchStart, matchEnd] = ranges[0] ?? [0, 0];
-  const tokenStarts = Array.from(text.matchAll(TOKEN_PATTERN), ({index}) => index);
+  const breakOffsets = [0, ...listBreakOffsets(text)];
 
-  function findTokenStart(minOffset: number): number {
-    return minOffset <= 0 ? 0 : (tokenStarts.find(offset => offset >= minOffset) ?? text.length);
+  function findBreakOffset(minOffset: number): number {
+    return breakOffsets.find(offset => offset >= minOffset) ?? text.length;
   }
 
   const characterWidth = isUnsegmentedToken(text.slice(matchStart, matchEnd)) ? 2 : 1;
-  const start = findTokenStart(matchStart - LEADING_CONTEXT_LENGTH / characterWidth);
-  const end = findTokenStart(Math.max(matchEnd, start + SNIPPET_LENGTH));
+  const start = Math.min(
+    findBreakOffset(matchStart - LEADING_CONTEXT_LENGTH / characterWidth),
+    matchStart,
+  );
+  const end = findBreakOffset(Math.max(matchEnd, start + SNIPPET_LENGTH));
   const prefix = start > 0 ? ELLIPSIS : '';
   const shift = prefix.length - start;
   return {

@@ -77,6 +77,12 @@ test('buildSnippet cuts a long passage between words around the match', () => {
   });
 });
 
+test('buildSnippet does not start inside a contraction', () => {
+  expect(buildSnippet("I do. We're moving to Lisbon in March", 'march').text).toBe(
+    '…moving to Lisbon in March',
+  );
+});
+
 test('addRecentQuery moves another spelling of a query to the front', () => {
   expect(addRecentQuery(['lease', 'zoe'], ' Zoë ')).toEqual(['Zoë', 'lease']);
 });

@@ -2,6 +2,7 @@ import {memo, type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SPACING} from '../../../core/design/tokens';
+import {removeQuotationMarks} from '../../../core/search/query';
 import {SEARCH_GROUPS, type SearchGroup, type SearchHit} from '../../../core/search/types';
 import {Button} from '../../components/Button';
 import {CardList, type ListSection} from '../../components/CardList';
@@ -9,7 +10,7 @@ import {Chip, ChipBar} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {Column} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
-import {ScreenSection} from '../../components/Screen';
+import {ScreenSection, ScrollContent} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useAppSelector} from '../../redux/hooks';
 import {selectSearchedRecords} from '../../redux/selectors/searchSelectors';
@@ -29,6 +30,14 @@ interface SearchResultsViewProps {
 
 function getHitKey({group, collection, id}: SearchHit): string {
   return `${group}:${collection}:${id}`;
+}
+
+export function ResultsSkeleton(): ReactElement {
+  return (
+    <ScrollContent>
+      <ListSkeleton />
+    </ScrollContent>
+  );
 }
 
 function NextPageFooter({
@@ -93,6 +102,9 @@ export const SearchResultsView = memo(
       return {key: group, items, header: items.length < hits.length ? {title, action} : {title}};
     }
 
+    if (source === 'slow' && groups.length === 0) {
+      return <ResultsSkeleton />;
+    }
     return (
       <>
         {source !== 'server' && (
@@ -107,7 +119,7 @@ export const SearchResultsView = memo(
         {groups.length === 0 ? (
           <EmptyState
             icon="search"
-            title={t('search.noResults.title', {query})}
+            title={t('search.noResults.title', {query: removeQuotationMarks(query)})}
             message={t('search.noResults.message')}>
             <Button variant="tinted" label={t('search.noResults.action')} onPress={onClear} />
           </EmptyState>

@@ -1,26 +1,26 @@
-import {type ReactElement, useCallback, useEffect, useState} from 'react';
+import {type ReactElement, useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type TextInput} from 'react-native';
 import {SPACING} from '../../../core/design/tokens';
 import {MAX_QUERY_LENGTH, parseQuery} from '../../../core/search/query';
 import {addRecentQuery} from '../../../core/search/recentQueries';
 import {ErrorState} from '../../components/EmptyState';
 import {BackButton} from '../../components/Header';
 import {Column, Row} from '../../components/Layout';
-import {Screen, ScrollContent} from '../../components/Screen';
+import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
-import {ListSkeleton} from '../../components/Skeleton';
 import {usePreference} from '../../hooks/usePreference';
 import type {ScreenProps} from '../../navigation/types';
 import {getApiErrorText} from '../../utils/apiErrorText';
 import {RecentQueries} from './RecentQueries';
-import {SearchResultsView} from './SearchResultsView';
+import {ResultsSkeleton, SearchResultsView} from './SearchResultsView';
 import {useSearch} from './useSearch';
 
 const NO_QUERIES: string[] = [];
 
 export function SearchScreen({route: {params}}: ScreenProps<'Search'>): ReactElement {
   const {t} = useTranslation();
+  const fieldRef = useRef<TextInput>(null);
   const [text, setText] = useState(params?.query ?? '');
   const [recentQueries, setRecentQueries] = usePreference('recentQueries', NO_QUERIES);
   const query = parseQuery(text).length > 0 ? text.trim().slice(0, MAX_QUERY_LENGTH) : '';
@@ -32,7 +32,10 @@ export function SearchScreen({route: {params}}: ScreenProps<'Search'>): ReactEle
     (usedQuery: string) => setRecentQueries(addRecentQuery(recentQueries, usedQuery)),
     [recentQueries, setRecentQueries],
   );
-  const clearText = useCallback(() => setText(''), []);
+  const clearText = useCallback(() => {
+    setText('');
+    fieldRef.current?.focus();
+  }, []);
 
   function renderContent(): ReactElement {
     if (query === '') {
@@ -50,11 +53,7 @@ export function SearchScreen({route: {params}}: ScreenProps<'Search'>): ReactEle
       );
     }
     if (!response) {
-      return (
-        <ScrollContent>
-          <ListSkeleton />
-        </ScrollContent>
-      );
+      return <ResultsSkeleton />;
     }
     return <SearchResultsView response={response} onOpenHit={saveQuery} onClear={clearText} />;
   }
@@ -65,6 +64,7 @@ export function SearchScreen({route: {params}}: ScreenProps<'Search'>): ReactEle
         <BackButton />
         <Column isFlexible>
           <SearchField
+            ref={fieldRef}
             autoFocus={!params?.query}
             placeholder={t('search.placeholder')}
             maxLength={MAX_QUERY_LENGTH}
