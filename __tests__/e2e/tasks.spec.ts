@@ -83,7 +83,7 @@ test('an offline task and the chosen view survive a restart', async ({page, acco
   await signIn(page, account);
   await openTab(page, 'Tasks');
   await goOffline(page);
-  await openTab(page, 'Calendar');
+  await page.getByRole('tab', {name: 'Calendar'}).first().click();
   await getButton(page, 'New task').click();
   await page.getByLabel('Title').fill('Call the florist');
   await getButton(page, 'Save').click();

@@ -25,7 +25,7 @@ test('tasks, the inbox and the weekly e-mail', async ({page, demoAccount}) => {
   await getText(page, /^The day before/).click();
   await getButton(page, 'Save').click();
 
-  await openTab(page, 'Calendar');
+  await page.getByRole('tab', {name: 'Calendar'}).first().click();
   await captureScreen(page, 'tasks-calendar');
   await openTab(page, 'Board');
   await captureScreen(page, 'tasks-board');

@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../components/Avatar';
 import {FloatingButton} from '../../components/FloatingButton';
 import {TabHeader} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
+import {OwnerAvatar} from '../../components/OwnerAvatar';
 import {Screen} from '../../components/Screen';
 import {Touchable} from '../../components/Touchable';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useUser} from '../../hooks/useRecord';
 import {useSheet} from '../../hooks/useSheet';
 import {NotificationBell} from '../notifications/NotificationBell';
 import {CreateActionSheet} from './CreateActionSheet';
@@ -18,7 +17,6 @@ export function FeedScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatLongDay} = useFormatters();
-  const user = useUser();
   const createSheet = useSheet();
   return (
     <Screen>
@@ -33,7 +31,7 @@ export function FeedScreen(): ReactElement {
           aria-label={t('settings.title')}
           hitSlop={2}
           onPress={() => navigation.navigate('Settings')}>
-          <Avatar id={user.id} name={user.name} />
+          <OwnerAvatar />
         </Touchable>
       </TabHeader>
       <FeedList />

@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
+import noop from 'lodash/noop';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import {HOST} from '../../addresses';
@@ -45,6 +46,8 @@ export async function startFakeSmtpServer(port: number = 0): Promise<FakeSmtpSer
       callback();
     },
   });
+  // A client that drops its connection must not end the process.
+  server.on('error', noop);
   const listener = server.listen(port, HOST);
   await once(listener, 'listening');
   const fakeServer: FakeSmtpServer = {
