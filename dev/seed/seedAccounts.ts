@@ -9,10 +9,12 @@ import {seedTasks} from './seedTasks';
 import {seedVocabulary} from './seedVocabulary';
 import {seedCalendar} from './seedCalendar';
 import {seedCard} from './seedCard';
+import {seedImport} from './seedImport';
 import {DEMO_LOGIN, EMPTY_LOGIN, type TestLogin} from './testLogins';
 
 const SEED_STEPS = [
   seedContacts,
+  seedImport,
   seedVocabulary,
   seedInteractions,
   seedTasks,
