@@ -29,6 +29,7 @@ const TASK_RESULTS = {
 /** `respond` receives the body of each search request with a query. */
 async function openSearch(respond, path = 'search') {
   const backend = createFakeBackend(RECORDS);
+  backend.database.commit.mockResolvedValue(undefined);
   backend.api.request.mockImplementation(async (_method, requestPath, body) => {
     if (requestPath !== '/search' || !respond) {
       throw new ApiError('network', 'The backend is unreachable.');
@@ -96,8 +97,7 @@ test('a late response to an earlier query is ignored', async () => {
 
 test('the index update is skipped only until a record changes', async () => {
   const respond = jest.fn(() => TASK_RESULTS);
-  const {backend} = await openSearch(respond);
-  backend.database.commit.mockResolvedValue(undefined);
+  await openSearch(respond);
   await enterText(FIELD_LABEL, 'lisbon');
   expect(respond).toHaveBeenLastCalledWith({query: 'lisbon', skipIndexUpdate: true});
 

@@ -13,6 +13,7 @@ import {useTaskLabels} from '../../hooks/useTaskLabels';
 import {useAppDispatch} from '../../redux/hooks';
 import {toggleTaskCompletion} from '../../redux/thunks/taskThunks';
 import {joinLabels} from '../../utils/joinLabels';
+import {useEventLabels} from '../calendar/useEventLabels';
 import {KIND_ICONS} from '../interactions/InteractionFeedRow';
 import {useInteractionTitle} from '../interactions/useInteractionTitle';
 import {HitLayout, type HitProps} from './HitLayout';
@@ -57,6 +58,7 @@ function InteractionHit({
 }
 
 function PingHit({record: ping, ...props}: RecordHitProps<'pings'>): ReactElement | null {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDay} = useFormatters();
   const contact = useContact(ping.contactId);
@@ -65,7 +67,7 @@ function PingHit({record: ping, ...props}: RecordHitProps<'pings'>): ReactElemen
       {...props}
       leading={<ContactAvatar contact={contact} />}
       title={contact.name}
-      subtitle={formatDay(ping.at)}
+      subtitle={joinLabels(t(`contacts.ping.channels.${ping.channel}`), formatDay(ping.at))}
       onNavigate={() => navigation.navigate('ContactDetail', {contactId: contact.id})}
     />
   ) : null;
@@ -97,13 +99,13 @@ function TaskHit({record: task, ...props}: RecordHitProps<'tasks'>): ReactElemen
 
 function EventHit({record: event, ...props}: RecordHitProps<'events'>): ReactElement {
   const navigation = useNavigation();
-  const {formatDay, formatDayAndTime} = useFormatters();
+  const {title, period} = useEventLabels(event);
   return (
     <HitLayout
       {...props}
       leading={<IconTile icon="calendar" tone="accent" />}
-      title={event.title}
-      subtitle={event.allDay ? formatDay(event.startAt) : formatDayAndTime(event.startAt)}
+      title={title}
+      subtitle={period}
       onNavigate={() => navigation.navigate('EventDetail', {eventId: event.id})}
     />
   );

@@ -64,7 +64,7 @@ export function SearchScreen({route: {params}}: ScreenProps<'Search'>): ReactEle
         <BackButton />
         <Column isFlexible>
           <SearchField
-            ref={fieldRef}
+            inputRef={fieldRef}
             autoFocus={!params?.query}
             placeholder={t('search.placeholder')}
             maxLength={MAX_QUERY_LENGTH}
