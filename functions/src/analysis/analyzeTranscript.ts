@@ -4,6 +4,7 @@ import upperFirst from 'lodash/upperFirst';
 import {findSpokenLanguage} from '../../../core/interactions/languages';
 import {buildActionItem} from './actionItems/buildActionItem';
 import {findMentions} from './actionItems/findMentions';
+import {resolveObjectPronoun} from './actionItems/resolveObjectPronoun';
 import {selectMentions} from './actionItems/selectMentions';
 import {detectLanguage} from './detectLanguage';
 import {extractKeyPhrases} from './keyPhrases';
@@ -59,7 +60,11 @@ export async function analyzeTranscript({
     })),
     keyPhrases,
     actionItems: mentions.map(mention =>
-      buildActionItem(mention, {segments, speakerCount, contactName}),
+      buildActionItem(resolveObjectPronoun(mention, sentences), {
+        segments,
+        speakerCount,
+        contactName,
+      }),
     ),
   };
 }

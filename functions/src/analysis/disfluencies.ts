@@ -2,7 +2,7 @@ import type {Language} from './languages/types';
 import {isCapitalized} from './tokens';
 
 const MAX_REPEAT_WORD_COUNT = 4;
-const MAX_FRAGMENT_LENGTH = 3;
+const SHORT_LOWERCASE_WORD = /^(?:[a-z]{1,2}|[b-df-hj-np-tv-xz]{3})$/;
 const SOUND_ANNOTATION = /\[[^\][]{0,40}\]|[♪♫]/g;
 
 function getComparisonKey(words: string[]): string {
@@ -15,8 +15,10 @@ function countRepeatedWords(words: string[], index: number, language: Language):
     const key = getComparisonKey(words.slice(index, index + count));
     const nextWords = words.slice(index + count, index + 2 * count);
     if (key === getComparisonKey(nextWords)) {
-      // "Bora Bora" and "fifty fifty" are doubled on purpose.
-      const isDeliberate = /\d/.test(key) || (count === 1 && !language.stopwords.has(key));
+      const isDoubledName =
+        count === 1 && isCapitalized(nextWords[0]) && !language.stopwords.has(key);
+      const isDeliberate =
+        isDoubledName || /\d/.test(key) || language.repeatableWords.matchesWhole(key);
       return isDeliberate ? 0 : count;
     }
   }
@@ -29,14 +31,9 @@ function isWordFragment(word: string, nextWord: string, language: Language): boo
   if (!/^\p{L}+$/u.test(fragment) || !nextWord.toLowerCase().startsWith(fragment)) {
     return false;
   }
-  const isPronounceable = /[aeiouy]|[^a-z]/.test(fragment);
-  return (
-    word.endsWith('-') ||
-    (fragment.length <= MAX_FRAGMENT_LENGTH &&
-      !isPronounceable &&
-      !isCapitalized(word) &&
-      language.grammar !== null)
-  );
+  const isNonWord =
+    language.grammar !== null && SHORT_LOWERCASE_WORD.test(word) && !language.stopwords.has(word);
+  return word.endsWith('-') || isNonWord;
 }
 
 /** Removes hesitations, abandoned words and immediate repeats. */

@@ -7,6 +7,9 @@ import type {Sentence} from './sentences';
 import {isCapitalized, listStems, type Token} from './tokens';
 
 const MAX_PHRASE_COUNT = 8;
+/** Beyond this many, a phrase needs more than one plain mention. */
+const MIN_PHRASE_COUNT = 3;
+const MIN_SCORE = 1.9;
 const MAX_PHRASE_WORD_COUNT = 3;
 const MAX_PHRASE_LENGTH = 40;
 
@@ -59,7 +62,10 @@ function canExtendRun({tokens}: TokenRun, token: Token, {text, language}: Senten
   if (gap !== language.wordSeparator) {
     return tokens.length === 1 && language.nounLinks.matchesWhole(gap.trim());
   }
-  return !language.subjectVerbPairs.matchesWhole(`${lastToken.text} ${token.text}`);
+  // Without a language's own data, only capitals show that two words belong together.
+  return language.grammar
+    ? !language.subjectVerbPairs.matchesWhole(`${lastToken.text} ${token.text}`)
+    : isName(lastToken) && isName(token);
 }
 
 function listTokenRuns(sentence: Sentence): TokenRun[] {
@@ -84,7 +90,7 @@ function listTokenRuns(sentence: Sentence): TokenRun[] {
   return runs;
 }
 
-function listPhrases(sentence: Sentence, isHighlighted: boolean): Phrase[] {
+export function listPhrases(sentence: Sentence, isHighlighted = false): Phrase[] {
   const {language} = sentence;
   return listTokenRuns(sentence).flatMap(run => {
     const tokens = dropRightWhile(
@@ -119,7 +125,11 @@ export function extractKeyPhrases(
   highlightedSentences: Set<Sentence>,
 ): string[] {
   const phrases = new Map<string, Phrase>();
-  for (const phrase of sentences.flatMap(sentence =>
+  const topicalSentences = sentences.filter(
+    sentence =>
+      highlightedSentences.has(sentence) || !sentence.language.pleasantries.occursIn(sentence.text),
+  );
+  for (const phrase of topicalSentences.flatMap(sentence =>
     listPhrases(sentence, highlightedSentences.has(sentence)),
   )) {
     const key = phrase.stems.join(' ');
@@ -135,7 +145,7 @@ export function extractKeyPhrases(
   const selectedPhrases: Phrase[] = [];
   for (const phrase of sortBy(candidates, ({score}) => -score)) {
     if (
-      selectedPhrases.length < MAX_PHRASE_COUNT &&
+      selectedPhrases.length < (phrase.score >= MIN_SCORE ? MAX_PHRASE_COUNT : MIN_PHRASE_COUNT) &&
       !selectedPhrases.some(selected => isOverlapping(selected, phrase))
     ) {
       selectedPhrases.push(phrase);

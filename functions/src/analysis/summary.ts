@@ -1,79 +1,63 @@
-import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
+import {rateNewsValue, rateReadability} from './sentenceRatings';
 import type {Sentence} from './sentences';
-import {isCapitalized} from './tokens';
 
 const MAX_POINT_COUNT = 7;
 const MAX_CANDIDATE_COUNT = 400;
-const MIN_STEM_COUNT = 2;
-const SHORT_POINT_WORD_COUNT = 24;
-/** The share of its weight that a stem keeps once a point contains it. */
-const COVERED_STEM_FACTOR = 0.25;
-/** A sentence with a larger share of covered stems repeats the summary. */
-const MAX_COVERED_SHARE = 0.7;
+/** People say up to this many words in ten seconds. */
+const SINGLE_POINT_WORD_COUNT = 32;
+const MEAN_POINT_WORD_COUNT = 12;
+/** The share of its weight that a stem keeps for each of seven points that contains it. */
+const COVERED_STEM_FACTOR = 0.4;
+/** A sentence that shares more of its stems with one point repeats that point. */
+const MAX_SHARED_STEM_SHARE = 0.7;
 const NEARBY_POINT_FACTOR = 0.7;
+/** The screen shows such a sentence as a task already. */
+const ACTION_SENTENCE_FACTOR = 0.3;
+/** A point that scores below this share of the best one would only be padding. */
+const MIN_RELATIVE_SCORE = 0.12;
 
 interface Candidate {
   sentence: Sentence;
-  salience: number;
+  readability: number;
+  /** Applies to the first seven points, after which a longer summary fills up by topic. */
+  priority: number;
 }
 
-function mentionsDate({text, language}: Sentence): boolean {
-  const dates = language.grammar?.dates;
-  const patterns = dates
-    ? [...dates.weekdays, dates.relativeDays.nextWeek, dates.relativeDays.nextMonth]
-    : [];
-  return [language.anyMonth, ...patterns].some(pattern => pattern.occursIn(text));
-}
-
-function mentionsNumber({text, language}: Sentence): boolean {
-  // The word for 1 is also an article or a pronoun in most languages.
-  const numberWords = language.grammar?.dates.numbers.slice(1) ?? [];
-  return /\d/.test(text) || numberWords.some(pattern => pattern.occursIn(text));
-}
-
-/** Rates a sentence by its kind, whatever its topic. */
-function computeSalience(sentence: Sentence, isAction: boolean): number {
-  const {text, quote, tokens, language} = sentence;
-  const factors: [applies: boolean, factor: number][] = [
-    [language.newsWords.occursIn(text), 1.8],
-    [mentionsNumber(sentence), 1.25],
-    [mentionsDate(sentence), 1.25],
-    [tokens.slice(1).some(token => token.isContent && isCapitalized(token.text)), 1.15],
-    [/[?？؟]$/.test(text), 0.35],
-    [language.pleasantries.occursIn(text), 0.35],
-    [language.danglingWords.matchesEnd(text), 0.6],
-    [!isCapitalized(quote), 0.85],
-    [tokens.length > SHORT_POINT_WORD_COUNT, SHORT_POINT_WORD_COUNT / tokens.length],
-    // The screen shows it as a task already.
-    [isAction, 0.45],
-  ];
-  return factors.reduce((product, [applies, factor]) => (applies ? product * factor : product), 1);
-}
-
-/** A stem weighs more the more distinct sentences contain it. */
+/** A stem weighs more the more sentences contain it. */
 function computeStemWeights(sentences: Sentence[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const stem of sentences.flatMap(({stems}) => stems)) {
     counts.set(stem, (counts.get(stem) ?? 0) + 1);
   }
-  return new Map([...counts].map(([stem, count]) => [stem, 1 + Math.log(count)]));
+  return new Map([...counts].map(([stem, count]) => [stem, count ** 0.4]));
 }
 
-/** One point up to 35 words, which is a short voice note, and seven from 441 words. */
 function getPointLimit(sentences: Sentence[]): number {
   const wordCount = sumBy(sentences, ({tokens}) => tokens.length);
-  return clamp(Math.floor(Math.sqrt(wordCount) / 3), 1, MAX_POINT_COUNT);
+  return wordCount <= SINGLE_POINT_WORD_COUNT
+    ? 1
+    : Math.min(MAX_POINT_COUNT, Math.floor(Math.sqrt(wordCount) / 2.5));
 }
 
+/** Returns the statements with substance or, where there are none, whatever has a content word. */
 function listInformativeSentences(sentences: Sentence[]): Sentence[] {
   const statements = sentences.filter(
-    ({stems, text}) => stems.length >= MIN_STEM_COUNT && !/[?？؟]$/.test(text),
+    ({stems, text, language}) =>
+      stems.length > 1 &&
+      !/[?？؟]$/.test(text) &&
+      (!language.pleasantries.occursIn(text) || language.newsWords.occursIn(text)),
   );
   return statements.length > 0 ? statements : sentences.filter(({stems}) => stems.length > 0);
+}
+
+function isRepeatOf({stems}: Sentence, point: Sentence): boolean {
+  return (
+    stems.filter(stem => point.stems.includes(stem)).length / stems.length > MAX_SHARED_STEM_SHARE
+  );
 }
 
 export function formatPoint({text, language}: Sentence): string {
@@ -94,43 +78,54 @@ export function selectSummarySentences(
   maxWordCount?: number,
 ): Sentence[] {
   const weights = computeStemWeights(sentences);
-  const pointLimit = maxWordCount === undefined ? getPointLimit(sentences) : Infinity;
-  const selectedSentences: Sentence[] = [];
-  const coveredStems = new Set<string>();
+  const pointLimit = maxWordCount ? Infinity : getPointLimit(sentences);
+  const expectedPointCount = maxWordCount ? maxWordCount / MEAN_POINT_WORD_COUNT : MAX_POINT_COUNT;
+  const coveredStemFactor = COVERED_STEM_FACTOR ** (MAX_POINT_COUNT / expectedPointCount);
+  const points: Sentence[] = [];
   let remainingWordCount = maxWordCount ?? Infinity;
 
-  function computeScore({sentence: {stems, tokens, position}, salience}: Candidate): number {
-    const weight = sumBy(
-      stems,
-      stem => (weights.get(stem) ?? 0) * (coveredStems.has(stem) ? COVERED_STEM_FACTOR : 1),
-    );
-    const isNearPoint = selectedSentences.some(
+  function computeScore({
+    sentence: {stems, tokens, position},
+    readability,
+    priority,
+  }: Candidate): number {
+    const score =
+      (readability * sumBy(stems, stem => weights.get(stem) ?? 0)) / Math.sqrt(tokens.length);
+    const isNearPoint = points.some(
       point => Math.abs(point.position - position) < 0.5 / MAX_POINT_COUNT,
     );
-    return (salience * weight * (isNearPoint ? NEARBY_POINT_FACTOR : 1)) / Math.sqrt(tokens.length);
+    return points.length < MAX_POINT_COUNT
+      ? score * priority * (isNearPoint ? NEARBY_POINT_FACTOR : 1)
+      : score;
   }
 
-  function isEligible({sentence: {stems, tokens}}: Candidate): boolean {
-    const coveredShare = stems.filter(stem => coveredStems.has(stem)).length / stems.length;
-    return tokens.length <= remainingWordCount && coveredShare <= MAX_COVERED_SHARE;
-  }
+  const allCandidates = listInformativeSentences(sentences).map(sentence => ({
+    sentence,
+    readability: rateReadability(sentence),
+    priority:
+      rateNewsValue(sentence) * (actionSentences.has(sentence) ? ACTION_SENTENCE_FACTOR : 1),
+  }));
+  let candidates = sortBy(allCandidates, candidate => -computeScore(candidate)).slice(
+    0,
+    MAX_CANDIDATE_COUNT,
+  );
+  const minScore =
+    maxWordCount || candidates.length === 0 ? 0 : MIN_RELATIVE_SCORE * computeScore(candidates[0]);
 
-  const candidates = sortBy(
-    listInformativeSentences(sentences).map(sentence => ({
-      sentence,
-      salience: computeSalience(sentence, actionSentences.has(sentence)),
-    })),
-    candidate => -computeScore(candidate),
-  ).slice(0, MAX_CANDIDATE_COUNT);
-
-  while (selectedSentences.length < pointLimit) {
-    const sentence = maxBy(candidates.filter(isEligible), computeScore)?.sentence;
-    if (!sentence) {
+  while (points.length < pointLimit) {
+    const best = maxBy(
+      candidates.filter(({sentence}) => sentence.tokens.length <= remainingWordCount),
+      computeScore,
+    );
+    if (!best || computeScore(best) < minScore) {
       break;
     }
-    selectedSentences.push(sentence);
-    sentence.stems.forEach(stem => coveredStems.add(stem));
-    remainingWordCount -= sentence.tokens.length;
+    points.push(best.sentence);
+    best.sentence.stems.forEach(stem =>
+      weights.set(stem, (weights.get(stem) ?? 0) * coveredStemFactor),
+    );
+    remainingWordCount -= best.sentence.tokens.length;
+    candidates = candidates.filter(({sentence}) => !isRepeatOf(sentence, best.sentence));
   }
-  return sortBy(selectedSentences, 'position');
+  return sortBy(points, 'position');
 }

@@ -147,7 +147,8 @@ function listCalendarMentions(
     if (!match || start === match.index) {
       return [];
     }
-    const day = lastDayOfMonth(addMonths(now, (monthIndex - now.getMonth() + 12) % 12));
+    const month: TZDate = addMonths(now, (monthIndex - now.getMonth() + 12) % 12);
+    const day: TZDate = lastDayOfMonth(month);
     return {...expandSpan(text, start, match.index + match[0].length - start, dates), day};
   });
   return [...explicitMentions.filter(({day}) => day >= now), ...monthEndMentions];

@@ -35,7 +35,7 @@ export function findMentions(sentence: Sentence, now: TZDate): ActionMention[] {
     return {...clause, deadline, text: language.openers.trimStart(remainder)};
   });
   const mentions: ActionMention[] = [];
-  let previousAction: Action | null = null;
+  let previousKind: Action['kind'] | undefined;
   for (const [index, clause] of clauses.entries()) {
     // "Tomorrow, I'll call her": a clause that is only a date belongs to its neighbour.
     const dateClause = [clauses[index - 1], clauses[index + 1]].find(
@@ -49,7 +49,7 @@ export function findMentions(sentence: Sentence, now: TZDate): ActionMention[] {
           language,
           actions,
           hasDeadline: deadline !== null,
-          inheritedKind: clause.isCoordinated ? previousAction?.kind : undefined,
+          inheritedKind: clause.isCoordinated ? previousKind : undefined,
         });
     if (action) {
       mentions.push({
@@ -64,7 +64,7 @@ export function findMentions(sentence: Sentence, now: TZDate): ActionMention[] {
         hasTaskWord: actions.taskWords.occursIn(action.title),
       });
     }
-    previousAction = action;
+    previousKind = action?.kind;
   }
   return mentions;
 }

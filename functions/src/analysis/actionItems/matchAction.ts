@@ -91,7 +91,10 @@ function hasEvidence(
 function applyRule({kind, pattern, strength}: CompiledRule, context: ClauseContext): Action | null {
   const {text, actions, language} = context;
   const match = pattern.find(text);
-  if (!match?.groups || (context.isQuestion && !QUESTION_KINDS.includes(kind))) {
+  if (
+    !match?.groups ||
+    (context.isQuestion && !QUESTION_KINDS.includes(kind) && strength !== 'idiom')
+  ) {
     return null;
   }
   const {verb: spelling, anyVerb, subject, object: head = ''} = match.groups;

@@ -16,7 +16,7 @@ const KIND_CONFIDENCES: Record<ActionKind, number> = {
   request: 2,
   delegation: 2,
   assignment: 2,
-  plan: 0,
+  plan: 1,
   command: 0,
 };
 
@@ -53,7 +53,8 @@ function isSameAction(earlier: ActionMention, later: ActionMention): boolean {
   const isSameVerb = earlier.verb === later.verb;
   if (later.objectStems.length === 0) {
     const distance = later.sentence.segmentIndex - earlier.sentence.segmentIndex;
-    const refersBack = isSameVerb || !later.hasTaskWord || earlier.sentence === later.sentence;
+    const isNextStep = earlier.sentence === later.sentence && !later.title.includes('{listener}');
+    const refersBack = isSameVerb || !later.hasTaskWord || isNextStep;
     return earlier.title === later.title || (distance <= MAX_REFERENCE_DISTANCE && refersBack);
   }
   const [fewerStems, moreStems] = sortBy([earlier.objectStems, later.objectStems], 'length');

@@ -8,6 +8,8 @@ import {conjugateSeparableVerbs} from './verbs';
 const WEAK_VERBS =
   'maken, doen, geven, nemen, brengen, halen, lezen, zoeken, kijken, praten, zetten, laten';
 const VERBS = `
+  zorgen, verzorgen, benaderen, contacteren, af|spreken, af|stemmen, op|leveren, verzamelen,
+  verwerken, na|lezen, aan|vullen, op|vragen, op|zetten, klaar|zetten, weg|brengen, op|ruimen,
   sturen, versturen, verzenden, op|sturen, door|sturen, toe|sturen, terug|sturen, mailen, appen,
   delen, bellen, op|bellen, terug|bellen, schrijven, op|schrijven, antwoorden, beantwoorden,
   informeren, vragen, na|vragen, aan|vragen, voor|bereiden, op|stellen, controleren, checken,
@@ -21,6 +23,7 @@ const VERBS = `
   op|pakken, op|nemen`;
 const IRREGULAR_STEMS: Record<string, string> = {
   doen: 'doe',
+  benaderen: 'benader',
   tekenen: 'teken',
   ondertekenen: 'onderteken',
   berekenen: 'bereken',
@@ -56,6 +59,7 @@ export const dutch: LanguageData = {
     ]),
     stemWord: stemmer,
     abbreviations: anyOf`dhr, mevr, dr, bijv`,
+    repeatableWords: anyOf`je, dat`,
     fillers: anyOf`e+h+m*, u+h+m*, h?mm+, zeg maar`,
     openers: anyOf`en, maar, dus, nou, ja, ok[eé]?, goed(?=,| ik), prima, trouwens, oh?, top(?=,)`,
     clauseStarts: anyOf`maar(?= ik| we| dat| het), want, omdat, zodat, zodra, en (?:dan|daarna|ik|jij|we)`,
@@ -68,9 +72,12 @@ export const dutch: LanguageData = {
     vagueNouns: anyOf`dag(?:en)?, week, weken, maand(?:en)?, jaar, tijd, einde?, moment, mensen, euro`,
   },
   actions: {
-    verbs: conjugateSeparableVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate, (verb, particle) =>
-      particle ? `${particle} te ${verb}` : `te ${verb}`,
-    ),
+    verbs: [
+      {infinitive: 'sturen', forms: {receipt: ['krijg', 'krijgt', 'ontvangt']}},
+      ...conjugateSeparableVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate, (verb, particle) =>
+        particle ? `${particle} te ${verb}` : `te ${verb}`,
+      ),
+    ],
     anyVerb: anyOf`\p{L}+en`,
     object: anyOf`(?:.*? )??`,
     rules: [
@@ -93,8 +100,9 @@ export const dutch: LanguageData = {
         `(?:ik ${MODAL}|${MODAL} ik|laat mij|laat me) {object}{infinitive}(?=$| (?:aan|naar|met|voor|over|bij|om|of) )`,
       ],
       ['promise', `(?:ik (?:moet|zal)|(?:moet|zal) ik) {object}{anyVerb}$`, 'weak'],
-      ['promise', `ik {present}`],
+      ['promise', `ik (?!vraag me ){present}`],
       ['promise', `^{object}{present} ik`],
+      ['promise', `^(?:je |u )?{receipt}(?: je| u)?(?= (?:de|het) )`, 'dated'],
       [
         'request',
         `${anyOf`(?:kun|kan|wil|zou) (?:je|jij), (?:kunt|wilt|zou) u, (?:kunnen|willen) jullie, (?:je|jij) moet`} {object}{infinitive}(?=$| (?:aan|naar|met|voor|over|bij|om|of) )`,
@@ -129,7 +137,7 @@ export const dutch: LanguageData = {
     taskWords: anyOf`\p{L}*sturen, \p{L}*bellen, mailen, appen, boeken, reserveren, betalen, kopen, regelen, weten, \p{L}*(?:rapport|verslag|offerte|voorstel|contract|factuur|presentatie|lijst|afspraak), document(?:en)?, bestand(?:en)?, notulen, cijfers, link, formulier, tickets?, kaartjes, planning, begroting, foto's, e?-?mail, contact, nummer, adres, cadeau, sleutels`,
     objectRewrites: [
       [
-        anyOf`^(?:je|jou|u|jullie|me|mij|ons)(?=$| (?:de|het|een|die|dat|mijn|onze|wat|aan|in|over|weten)\b), (?:naar|voor|aan) (?:je|jou|me|mij)$, kunnen, willen, later, daarna`,
+        anyOf`^(?:je|jou|u|jullie|me|mij|ons)(?=$| (?:de|het|een|die|dat|mijn|onze|wat|aan|in|over|weten)\b), (?:naar|voor|aan|van) (?:je|jou|me|mij)$, kunnen, willen, later, daarna`,
         '',
       ],
     ],

@@ -10,12 +10,14 @@ const WEAK_VERBS = `
   join, visit, watch, think about, come back, change, add, use, present, answer, hold, push`;
 
 const VERBS = `
+  whatsapp, slack, dm, venmo, google, fax, rebook, rework, chat with, sync with, shoot over,
+  fire off, nail down, lock in, track down, take the lead on, take over, take on, make a start on,
   send, resend, email, e-mail, mail, text, message, ping, call, phone, ring, contact, forward,
   share, post, ship, deliver, reply, respond, write, rewrite, draft, prepare, prep, review, check,
   double-check, verify, confirm, read, proofread, edit, revise, update, finish, finalize, finalise,
   complete, submit, file, sign, countersign, approve, book, reserve, schedule, reschedule, arrange,
   organize, organise, plan, cancel, renew, extend, order, buy, purchase, pay, repay, transfer, wire,
-  refund, reimburse, invoice, introduce, connect, invite, ask, remind, notify, inform, brief, thank,
+  refund, reimburse, invoice, intro, introduce, connect, invite, ask, remind, notify, inform, brief, thank,
   congratulate, chase, nudge, bring, return, lend, collect, fetch, print, scan, copy, upload,
   download, export, publish, deploy, release, merge, install, fix, repair, replace, test, research,
   investigate, explore, analyze, analyse, compare, evaluate, assess, estimate, calculate, measure,
@@ -31,22 +33,30 @@ const VERBS = `
   line up, pass on, pass along, make sure, make an intro, make a reservation, make a list`;
 
 const ACTOR = anyOf`i, we`;
+const YOU = 'you(?: two| guys| both)?';
 const WILL = anyOf`'ll, \swill, \sshall, (?:'m|'re|'s| am| are| is)? (?:going to|gonna)`;
 const MUST = anyOf`
-  \s(?:need|needs|have|has|ought) to, (?:'ve|'s| have| has)? (?:got to|gotta), \smust, \sshould,
+  \s(?:need|needs|have|has|ought) to, (?:'ve|'s| have| has)? (?:got to|gotta), \s(?:must|should)(?! have),
   (?:'d| had)? better, (?:'m|'re|'s| am| are| is) supposed to`;
 const ATTEMPT = `(?: ${anyOf`try (?:to|and), make sure (?:to|i), be sure to, go ahead and, go and, have to, need to, be able to`})?`;
-const I_WILL = `i${anyOf`${WILL}, ${MUST}, \s(?:promised?|plan|intend|agreed) to, 'm planning to, \s(?:promised|told|said)(?: \w+)?(?: that)? i(?:'d| would)`}${ATTEMPT}`;
+const I_WILL = `i${anyOf`${WILL}, ${MUST}, (?:\skeep|'ve been) meaning to,
+  \s(?:promised?|plan|intend|agreed) to, 'm planning to, \s(?:promised|told|said)(?: \w+)?(?: that)? i(?:'d| would)`}${ATTEMPT}`;
 const COULD_YOU = anyOf`
   (?:can|could|would|will) you(?: be able to)?, i(?: need| want|'d like| would like) you to,
   (?:any chance|do you think|maybe) you (?:can|could), make sure you, are you able to,
-  (?:great|good|helpful|nice|appreciate it|wondering|wonder) if you (?:can|could), ^if you could`;
+  (?:great|good|helpful|nice|appreciate it|wondering|wonder) if you (?:can|could), ^if you c(?:ould|an), do me a favou?r and`;
 const DETERMINER = anyOf`the, an?, my, your, our, his, her, their, that, those, these, this, some`;
 const PERSON = anyOf`you, me, us`;
 const IDIOM = anyOf`
   let (?!me|us)\w+(?: \w+)? know, put \w+(?: \w+)? in touch, give \w+(?: \w+)? a (?:call|ring|shout|lift|ride),
   (?:drop|shoot) \w+ an? (?:line|note|message|email|text), keep \w+ (?:posted|updated), loop \w+ in,
   run \w+(?: \w+)? (?:by|past), (?:pick|set|hook|look) \w+(?: \w+)? up, drop \w+(?: \w+)? off, pass \w+(?: \w+)? (?:on|along)`;
+const REMIND_ME = anyOf`
+  remind me to, remind me(?: that)? i${MUST}, don't let me forget to, (?:i${MUST}|^got to|^gotta|^must|^need to) remember to,
+  (?:i |^)(?:mustn't|must not|can't|shouldn't) forget to,
+  ^(?:note to self|reminder|to-?do|action item|next step)[:,]?(?: to)?(?! ${DETERMINER} | i\b| to )`;
+/** Looks ahead to a general verb whose object makes it a piece of work. */
+const CHORE = '(?=(?:do|doing|make|making|think(?:ing)? about) (?:the|some|our|an?) )';
 const NUMBERS = listOf`one|an?, two|a couple(?: of)?, three|a few, four, five, six, seven, eight, nine, ten, eleven, twelve|noon|midday`;
 const NUMBER = `\\d{1,2}|${NUMBERS.join('|')}`;
 
@@ -58,70 +68,110 @@ function listGerunds(verb: string): string[] {
   ];
 }
 
+const IRREGULAR_PARTICIPLES: Record<string, string> = {
+  send: 'sent',
+  pay: 'paid',
+  write: 'written',
+  buy: 'bought',
+};
+
+function listParticiples(verb: string): string[] {
+  return listGerunds(verb).map(
+    gerund => IRREGULAR_PARTICIPLES[verb] ?? gerund.replace(/ing$/, 'ed'),
+  );
+}
+
 export const english: LanguageData = {
   text: englishText,
   actions: {
     verbs: [
-      ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, verb => ({gerund: listGerunds(verb)})),
+      ...conjugateVerbs(VERBS, verb => ({
+        gerund: listGerunds(verb),
+        participle: listParticiples(verb),
+      })),
+      ...conjugateVerbs(WEAK_VERBS, verb => ({weakGerund: listGerunds(verb)})),
       {infinitive: 'send', forms: {debt: ['owe']}},
     ],
     anyVerb: anyOf`[a-z-]{2,}`,
     object: anyOf`.*?`,
     rules: [
-      [
-        'reminder',
-        `${anyOf`remind me to, don't let me forget to, i(?:${MUST}) remember to, i (?:mustn't|must not|can't|shouldn't) forget to, ^(?:note to self|reminder|to-?do|action item):?(?: to)?(?! ${DETERMINER} | i\b)`} {anyVerb}`,
-      ],
+      ['reminder', `${REMIND_ME} {infinitive}`],
+      ['reminder', `${REMIND_ME} {anyVerb}(?! (?:is|are|was|has)\\b|')`],
       [
         'command',
-        `${anyOf`(?:don't|do not) forget to, ^remember to, ^(?:make|be) sure to`} {infinitive}`,
+        `${anyOf`(?:don't|do not) forget to, ^remember to, ^(?:make|be) sure to`} {anyVerb}`,
+        'idiom',
       ],
-      ['command', `${anyOf`(?:don't|do not) forget to, ^remember to`} {anyVerb}`],
       ['promise', `(?:${I_WILL}|let me|i can) (?=${IDIOM}){anyVerb}`, 'idiom'],
       ['request', `(?:${COULD_YOU} |^)(?=${IDIOM}){anyVerb}`, 'idiom'],
       [
         'promise',
-        `${anyOf`${I_WILL}, let me, lemme, i can, (?:i'm |i'd be |^)happy to, ^(?:need to|have to|got to|gotta|must|will)`} {infinitive}`,
+        `${anyOf`${I_WILL}, let me, lemme, (?:i'm |i'd be |^)happy to, my (?:job|task) is to`} {infinitive}`,
       ],
+      ['promise', `^(?:need to|have to|got to|gotta|must|will) {infinitive}`],
+      ['promise', `(?:why don't|how about) i {infinitive}`, 'idiom'],
+      ['promise', `i can {infinitive}(?= (?:${DETERMINER}|you|it|them|him)\\b)`],
+      ['promise', `i can {infinitive}`, 'note'],
+      ['promise', `${I_WILL} ${CHORE}{infinitive}`, 'idiom'],
       ['promise', `i${WILL} be {gerund}`],
       ['promise', `i(?:'m| am) {gerund}`, 'dated'],
-      ['promise', `${I_WILL} {anyVerb}(?= (?:up |out |off )?${DETERMINER} )`],
+      ['promise', `i(?: want|'d like| aim) to {infinitive}`, 'dated'],
+      [
+        'promise',
+        `${I_WILL} {anyVerb}(?= (?:(?:up|out|off|down|over|through|back|you|him|them) )?${DETERMINER} )`,
+      ],
+      ['promise', `${I_WILL}(?<!going to) {anyVerb}(?= )`, 'weak'],
       ['promise', `i {debt}(?= \\w+ ${DETERMINER} )`],
       ['request', `${COULD_YOU} {infinitive}`],
-      ['request', `(?:would|do) you mind {gerund}`],
-      ['request', `${COULD_YOU} {anyVerb}(?= ${DETERMINER} )`, 'weak'],
+      ['request', `(?:would|do) you mind {gerund|weakGerund}`],
+      ['request', `${COULD_YOU} {anyVerb}(?= (?:\\w+ )?${DETERMINER} )`, 'weak'],
       ['request', `(?:${COULD_YOU} |^)(?=let (?:me|us) know){anyVerb}`, 'dated'],
-      ['delegation', `you(?: two| guys| both)?(?:${WILL}|${MUST})${ATTEMPT} {infinitive}`],
-      ['delegation', `you(?: two| guys| both)?${WILL} be {gerund}`],
-      ['plan', `(?:we(?:${WILL}|${MUST}| agreed to)${ATTEMPT}|let's) {infinitive}`],
+      ['delegation', `${YOU}${WILL}${ATTEMPT}(?: be)? {infinitive|gerund}`],
+      ['delegation', `${YOU}${WILL}(?: be)? ${CHORE}{infinitive|weakGerund}`, 'idiom'],
+      ['delegation', `${YOU}${MUST} {infinitive}(?= (?:${DETERMINER}|me|us|on)\\b)`],
+      ['plan', `(?:we(?:${WILL}|${MUST}| agreed to)${ATTEMPT}|let's|next step is to) {infinitive}`],
+      ['plan', `^(?=${DETERMINER} ){object}${MUST} be {participle}`, 'weak'],
       [
         'assignment',
-        `(?!${ACTOR}\\b){subject}(?:${WILL}| (?:needs|has|promised|agreed|offered) to| said s?he(?:'d|'ll| would| will)) {infinitive}`,
+        `(?!${ACTOR}\\b){subject}(?:${WILL}| (?:needs|has|promised|agreed|offered) to) {infinitive}`,
       ],
       ['assignment', `{subject}${WILL} be {gerund}`],
+      ['assignment', `{subject}${WILL}(?: be)? ${CHORE}{infinitive|weakGerund}`, 'idiom'],
+      [
+        'assignment',
+        `{subject} (?:should|can|(?:said|says|promised) s?he(?:'d|'ll| would| will)) {infinitive}`,
+        'weak',
+      ],
+      ['assignment', `{subject}(?:'s| is) {gerund}`, 'dated'],
+      [
+        'assignment',
+        `i(?:'d like| would like| want| need|(?:'ve)? asked)(?: the \\w+)? {subject} to {infinitive}`,
+      ],
       ['command', `^{infinitive}(?= (?:${DETERMINER}|me|him|them|us|it|with|over) )`],
       [
         'command',
         `^{infinitive}(?! of | ?$|.* (?:is|are|was|were|went|has|had|will|would|looks|sounds)\\b)`,
         'note',
       ],
-      ['assignment', `^{subject} to {infinitive}`, 'weak'],
+      ['assignment', `^{subject} to {infinitive}`, 'note'],
     ],
     wordOrder: 'verbFirst',
     conjunctions: anyOf`and`,
     complementCues: anyOf`note to self, reminder, to-?do, action item`,
     padding: anyOf`
-      please, kindly, just, also, still, really, definitely, certainly, actually, probably, quickly,
+      please, kindly, just, also(?! ${DETERMINER} ), still, really, definitely, certainly, actually, probably, quickly,
       personally, basically, absolutely, totally, gladly, happily, finally, (?<='ll |will )(?:then|now|first),
       as well, too$, for sure, real quick, or something, i think(?= i), i guess, i promise(?! to),
       if (?:you (?:want|like|don't mind)|you'd like|that helps|it helps|that's (?:ok|okay|alright)|possible)(?! to)`,
     personWords: anyOf`he, she, team, lawyer, accountant, assistant, colleague, partner, boss, wife, husband, brother, sister`,
-    conditions: anyOf`(?<!(?:check|see|ask|know|out|confirm|wonder|wondering|great|good|helpful|nice|appreciate)(?: \w+){0,2} )if(?! you could), unless, suppose, imagine, in case`,
+    conditions: anyOf`(?<!(?:check|see|ask|know|out|confirm|wonder|wondering|great|good|helpful|nice|appreciate)(?: \w+){0,2} )if(?! you c(?:ould|an) ), unless, suppose, imagine, in case`,
     leadingBlockers: anyOf`not, never, \w+n't, nobody, doubt, wish, hope, hopefully, maybe, perhaps, thought, whether, how, why, what, where, when, which, sometimes, usually, normally`,
     blockers: anyOf`some ?day, one day, one of these days, eventually, maybe, always, never, nothing, every (?:\w*day|morning|night|week|month|year|time), automatically, any ?time, forever, all day, in theory`,
     weakVerbs: anyOf`${WEAK_VERBS}`,
     smallTalk: anyOf`
-      ^(?:have|take|get|grab|order|try|do|go|bring|pass|make|fetch|buy)(?: \S+){0,3} (?:coffee|tea|latte|espresso|cappuccino|water|beer|wine|juice|salad|soup|sandwich|burger|croissant|dessert|menu|salt|sugar|napkin|same|usual|round|seat|break|nap|shower|bite)s?(?! (?:for|beans|machine|with|to)),
+      ^(?:talk|speak|chat)(?: to| with)?(?: \{listener\})?$, ^call \{speaker\} (?!back|on|at|about|after|before|when)\S+$,
+      ^find(?: us)? a (?:table|seat), ^make (?:a|the) (?:difference|point|most|move|great|good|mess), ^do (?:the same|a lot),
+      ^(?:have|take|get|grab|order|try|do|go|bring|pass|make|fetch|buy|pay)(?: \S+){0,3} (?:coffee|tea|latte|espresso|cappuccino|water|beer|wine|juice|salad|soup|sandwich|burger|croissant|cake|pizza|drink|bottle|dessert|menu|salt|sugar|napkin|same|usual|round|seat|break|nap|shower|bite)s?(?! (?:for|beans|machine|with|to)),
       ^(?:get|grab|take|have|bring|pick up)(?: \S+)? (?:the (?:bill|check|tab)|this(?: one)?)$, ^(?:order|pay|check|look|start|finish|go|try|help|read|write)(?: now| here| first)?$,
       ^have an? (?:good|great|nice|lovely|safe|wonderful), ^have (?:fun|time|to), ^take (?:care$|it easy|the time|the word|that as),
       ^go(?! (?:over|through|to the (?:bank|post|pharmacy))), ^(?:leave|run|move|head|fly|travel|stay|spend|land|arrive|relax|sleep|celebrate|eat|drink|skip|repeat|survive|lose|hear|wait|stop|say|be|bet)(?: to \w+| on| now| early)?$,
@@ -131,6 +181,7 @@ export const english: LanguageData = {
       ^(?:get|start) (?:going|started|with|by|back to work), ^(?:make|find) it, ^(?:speak|hold|hang) (?:up|on|louder), ^check (?:this|it) out,
       ^send (?:an apology|an? (?:coffee|drink|beer|lot|favou?r)|my (?:love|regards|best)), ^finish my (?:coffee|tea|thought|sentence|drink), ^bring \S+ up to speed, ^look at (?:that|this|\{listener\})$`,
     taskWords: anyOf`
+      buy, pick up, drop off, cancel, confirm, reply, template, article, recipe, checklist, cv, resume, plan,
       send, e-?mails?, call, ring, text, forward, book, schedule, introduce, intro, invite, pay,
       renew, submit, sign, follow up, get back to, in touch, know$, work on, work together, reports?, proposals?,
       contracts?, invoices?, drafts?, deck, slides, presentation, documents?, docs?, files?, folder, notes,
@@ -143,7 +194,10 @@ export const english: LanguageData = {
         '',
       ],
       [anyOf`(?:over )?(?:to|for|with) ${PERSON}$`, ''],
-      [anyOf`(?:later|soon|now|too|though|again|first|sometime|at some point)$`, ''],
+      [
+        anyOf`(?:later|soon|now|too|though|again|first|sometime|at some point|in a bit|shortly)$`,
+        '',
+      ],
       [anyOf`your`, 'the'],
       [
         anyOf`you(?: two| guys| both)?(?=$| (?:to|in|up|with|back|know|about|on|an?|posted|updated|at|from)\b)`,
@@ -152,6 +206,10 @@ export const english: LanguageData = {
       [anyOf`^you(?!')`, '{listener}'],
       [anyOf`me`, '{speaker}'],
     ],
+    objectPronouns: {
+      pattern: anyOf`(?<=^\S+ (?:\S+ )?)(?:it|that|those)(?: over)?(?=$| to | with | for )`,
+      article: 'the',
+    },
     partyNames: {owner: 'me', contact: 'them'},
     priorities: {
       low: anyOf`no (?:rush|hurry|pressure), not urgent, low priority, when(?:ever)? (?:you|i) (?:get|have) (?:a chance|a moment|a minute|time)`,

@@ -43,6 +43,9 @@ export const englishText: Partial<TextData> = {
   stemWord: word => stemmer(word.replace(/'s$/, '')),
   hasNounsLikeVerbs: true,
   abbreviations: anyOf`mrs?, ms, dr, prof, st, vs, e\.g, i\.e, approx, jan, feb, aug, sept?, oct, nov, dec`,
+  repeatableWords: anyOf`\w+ty, had`,
+  vagueWords: anyOf`it, that, this, they, you, there, maybe, think, guess, probably, kind of, sort of, like, just, something, stuff, things?`,
+  intentWords: anyOf`will, should, must, going to, gonna`,
   fillers: anyOf`
     mm-hmm, uh-huh, u+[hm]+, erm?, eh, h?mm+, hm, (?:you know|i mean)(?=,),
     (?<=,\s)(?:like(?=,)|you know(?=\.)|i mean)`,
@@ -52,6 +55,8 @@ export const englishText: Partial<TextData> = {
     basically, honestly, i mean, you know what, like(?=,| i| we), by the way, of course, hey,
     because, '?cause, (?:sure|great|good|perfect|cool|fine|thanks|look|listen|sorry)(?=,)`,
   clauseStarts: anyOf`
+    also(?= (?:his|her|my|their|the) ), (?:and|so) remember,
+    (?<=\w \w+ (?:(?:by|on) \w+day|tomorrow|tonight) )(?:and )?(?:the|his|her|my|so|okay|yeah|thanks),
     (?:and|so|or)(?: then| also)?(?= ${SUBJECT}\b), and then, and also, but, because, 'cause,
     so that, otherwise, anyway, oh and, by the way, (?:when|once|as soon as|after|before|while|since)(?= (?:${SUBJECT}|you)\b),
     (?<!\b${SUBORDINATOR} )(?:i|we|he|she|they|you)(?='ll|'m|'re|'ve| will| need| have to| gotta| must| should| can\b),
@@ -61,7 +66,7 @@ export const englishText: Partial<TextData> = {
   newsWords: anyOf`
     decid(?:ed?|ing), decision, agreed, settled on, chose, (?:go|going|went) (?:with|for), approved,
     signed, confirmed, cancell?ed, postponed, deadline, budget, launch(?:ed|es|ing)?, raised, closed,
-    plan(?:ning|s)? to, mov(?:ed|ing) (?:to|in|back|house), relocating, new (?:job|role|house|flat|apartment|baby),
+    plan(?:ning|s)? to, mov(?:ed|ing) (?:to|in|back|house), relocating, starting (?:at|a|as), new (?:job|role|house|flat|apartment|baby),
     promot(?:ed|ion), hired, hiring, quit, resigned, leaving, laid off, retir(?:ed|es|ing), joined,
     joining, got (?:into|the job|a place), accepted, offered, engaged, married, wedding, divorced?,
     broke up, pregnant, expecting, baby, twins, born, birthday, anniversary, turns \w+,
@@ -71,7 +76,7 @@ export const englishText: Partial<TextData> = {
   pleasantries: anyOf`
     thanks?, hello, bye, good (?:morning|afternoon|evening), (?:see|meet|seeing) you, how are you,
     congratulations, sorry, hear me, on mute, my screen, weather, traffic, parking, i'll (?:have|take|get) (?:an?|the),
-    latte, cappuccino, flat white, catch(?:ing)? up, take care, been ages`,
+    latte, cappuccino, flat white, catch(?:ing)?[ -]up, let's order, take care, been ages`,
   nounMarkers: anyOf`
     the, an?, my, your, his, her, its, our, their, these, those, some, any, another, every, each, of,
     about, for, with, from, on, in, at, two, three, four, five, six, \d+`,
@@ -92,5 +97,5 @@ export const englishText: Partial<TextData> = {
     case, side, top, rest, couple, number, type, reason, questions?, problems?, news, mess, work, note, self, mind, rush`,
   subjectVerbPairs: anyOf`
     \w+[^s']s \w+, \S+ (?!meeting|training|planning|building|wedding|opening|funding|pricing|testing)\w{2,}ing,
-    \S+ (?:start|end|open|close|work|run|cost|matter|move|leave|arrive|expire|help|show|sign|pay|play|finishe|launche|retire|graduate|love|prefer|ask)s`,
+    \S+ (?:start|end|open|close|work|run|cost|matter|move|leave|arrive|expire|help|show|sign|pay|play|finishe|launche|retire|graduate|love|prefer|ask|teache|hate|visit|manage|own|lead)s`,
 };

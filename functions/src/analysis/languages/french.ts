@@ -8,11 +8,13 @@ import {conjugateVerbs, parseVerbTable} from './verbs';
 const WEAK_VERBS =
   'regarder, parler, passer, donner, changer, chercher, trouver, laisser, demander, commencer, jeter, travailler';
 const VERBS = `
+  adresser, expédier, retourner, préciser, déclarer, enregistrer, télécharger,
+  actualiser, consulter, convoquer, négocier, emmener, amener, arroser, ranger, lister,
   envoyer, renvoyer, appeler, rappeler, téléphoner, contacter, recontacter, relancer, transférer,
   partager, préparer, rédiger, vérifier, contrôler, confirmer, valider, corriger, modifier, réviser,
   terminer, finaliser, boucler, compléter, déposer, livrer, présenter, signer, réserver, planifier,
   programmer, organiser, caler, fixer, décaler, reporter, annuler, résilier, renouveler, acheter,
-  commander, payer, régler, rembourser, virer, facturer, inviter, informer, remercier, apporter,
+  commander, payer, régler, rembourser, virer, facturer, inviter, informer, apporter,
   rapporter, ramener, prêter, récupérer, imprimer, scanner, publier, poster, installer, réparer,
   tester, étudier, examiner, analyser, comparer, calculer, chiffrer, créer, résumer, ajouter, noter,
   gérer, communiquer, nettoyer`;
@@ -23,6 +25,8 @@ const STRESSED_STEMS: Record<string, string> = {
   jeter: 'jett',
   acheter: 'achèt',
   ramener: 'ramèn',
+  amener: 'amèn',
+  emmener: 'emmèn',
   transférer: 'transfèr',
   récupérer: 'récupèr',
   compléter: 'complèt',
@@ -59,10 +63,11 @@ export const french: LanguageData = {
       avons avez ont avait suis es est sommes êtes était été sera vais vas va allons allez vont aller fait
       faire faut peux peut pouvez veux veut voulons dois doit sais pense crois dit dire voir oui non bon
       ben bien très trop plus aussi alors donc voilà enfin déjà encore toujours jamais hier merci bonjour
-      salut chose choses truc fois peu beaucoup tout tous toute rien quoi super accord parfait`),
+      salut chose choses truc fois peu beaucoup tout tous toute rien quoi avant après super accord parfait`),
     ]),
     stemWord: stemmer,
     abbreviations: anyOf`m, mme, dr, ex`,
+    repeatableWords: anyOf`nous, vous`,
     fillers: anyOf`euh+, heu+, hum+, mm+, ben, bah, hein, tu vois(?=,)`,
     openers: anyOf`et, mais, alors, donc, bon, puis, ensuite, oui, ouais, ok, d'accord, voilà, du coup, en fait, au fait, écoute, ah, parfait, super(?=,), promis`,
     clauseStarts: anyOf`mais, parce qu[e'], car, puis, et (?:ensuite|après|je|j'|on|tu|il), dès qu[e'], quand, pour qu[e'], comme ça, (?<!(?:que|si|et|quand|où|comment|mais) )je`,
@@ -90,7 +95,8 @@ export const french: LanguageData = {
         répondre/réponds/répondrai/répondra/réponds|répondez/réponde, rendre/rends/rendrai/rendra/rends|rendez/rende,
         prévenir/préviens/préviendrai/préviendra/préviens|prévenez/prévienne, revoir/revois/reverrai/reverra/revois|revoyez/revoie,
         traduire/traduis/traduirai/traduira/traduis|traduisez/traduise, fournir/fournis/fournirai/fournira,
-        revenir vers/reviens vers/reviendrai vers/reviendra vers, inscrire/inscris/inscrirai/inscrira`,
+        revenir vers/reviens vers/reviendrai vers/reviendra vers, tenir au courant/tiens au courant/tiendrai au courant/tiendra au courant, soumettre/soumets/soumettrai/soumettra,
+        inscrire/inscris/inscrirai/inscrira`,
       ),
       {
         infinitive: "s'occuper",
@@ -115,20 +121,21 @@ export const french: LanguageData = {
       ],
       [
         'promise',
-        `(?:${I_WILL} |${JE})${PRONOUNS}{infinitive|present|future}(?= en (?:contact|relation)| à jour| un (?:œil|coup d'œil))`,
+        `(?:${I_WILL} |${JE})${PRONOUNS}{infinitive|present|future}(?= parvenir| suivre| signe| savoir| en (?:contact|relation)| à jour| un (?:œil|coup d'œil))`,
         'idiom',
       ],
       ['promise', `(?:${I_WILL}|je peux) ?${PRONOUNS}{infinitive}`],
       ['promise', `${I_WILL} ?${PRONOUNS}{anyVerb}`, 'weak'],
       ['promise', `fau(?:t|dra|drait) que ${JE}${PRONOUNS}{subjunctive}`],
       ['promise', `(?:${JE}|nous )${PRONOUNS}{future}`],
-      ['promise', `${JE}${PRONOUNS}{present}`],
+      ['promise', `${JE}(?!m'appelle|me (?:rappelle|demande|présente|rends))${PRONOUNS}{present}`],
+      ['promise', `que j'aille {infinitive}`],
       ['request', `${COULD_YOU} ?${PRONOUNS}{infinitive}`],
       ['request', `(?:fau(?:t|dra|drait)|j'aimerais) que (?:tu|vous) ${PRONOUNS}{subjunctive}`],
       ['request', `^{imperative}[ -](?:l(?:e|a|es)-)?(?:moi|nous|lui|leur)`],
       ['plan', `(?:on (?:va|doit)|nous (?:allons|devons)|fau(?:t|dra)) ${PRONOUNS}{infinitive}`],
       ['plan', `on ${PRONOUNS}{present|thirdPerson}`, 'dated'],
-      ['assignment', `{subject} (?:va|doit) ${PRONOUNS}{infinitive}`],
+      ['assignment', `{subject} (?:qui )?(?:va|doit) ${PRONOUNS}{infinitive}`],
       ['assignment', `{subject} ${PRONOUNS}{thirdPerson}`],
       ['command', `^{imperative|infinitive}`, 'note'],
     ],

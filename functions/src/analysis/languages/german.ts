@@ -8,6 +8,8 @@ import {conjugateSeparableVerbs} from './verbs';
 const WEAK_VERBS =
   'machen, geben, nehmen, bringen, holen, lesen, suchen, sprechen, reden, sagen, stellen, schauen, ändern, zahlen';
 const VERBS = `
+  empfehlen, vermitteln, übermitteln, nach|reichen, aus|arbeiten, ein|planen, an|legen, an|fragen,
+  verfassen, bearbeiten, gegen|lesen, sammeln, sortieren, vorbei|schauen, auf|räumen, gießen,
   schicken, senden, mailen, zu|schicken, zu|senden, rüber|schicken, raus|schicken, ab|schicken,
   zurück|schicken, verschicken, weiter|leiten, teilen, an|rufen, zurück|rufen, kontaktieren, melden,
   schreiben, an|schreiben, auf|schreiben, antworten, beantworten, informieren, fragen, nach|fragen,
@@ -31,6 +33,7 @@ const CHANGED_STEMS: Record<string, string> = {
   sprechen: 'sprich',
   besprechen: 'besprich',
   entwerfen: 'entwirf',
+  empfehlen: 'empfiehl',
 };
 
 function conjugate(verb: string): Verb['forms'] {
@@ -60,6 +63,7 @@ export const german: LanguageData = {
     ]),
     stemWord: stemmer,
     abbreviations: anyOf`dr, prof, bzw, ca, z, b, nr, (?:am|zum|den|der|dem|vom|bis|ab) \d{1,2}`,
+    repeatableWords: anyOf`die, der, das, sie`,
     fillers: anyOf`ä+h+m*, öh+m*, ehm+, h?mm+, hm, halt, sozusagen`,
     openers: anyOf`und, aber, also, ja, na ja, naja, okay, ok, gut(?=,| ich| dann), genau, klar, ach(?: ja)?, alles klar, super(?=,), übrigens(?=,)`,
     clauseStarts: anyOf`(?<=,\s)aber, aber(?= ich| wir| das), weil, damit(?= \S+ \S+), sobald, und (?:dann|danach|ich|du|wir)`,
@@ -73,9 +77,15 @@ export const german: LanguageData = {
     vagueNouns: anyOf`tage?n?, wochen?, monate?n?, jahre?n?, zeit, ende, anfang, abend, uhr, leuten?, euro, prozent, teil, frage`,
   },
   actions: {
-    verbs: conjugateSeparableVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate, (verb, particle) =>
-      particle ? `${particle}zu${verb}` : `zu ${verb}`,
-    ),
+    verbs: [
+      {
+        infinitive: 'schicken',
+        forms: {receipt: ['bekommst', 'kriegst', 'bekommen', 'erhalten'], causative: ['zukommen']},
+      },
+      ...conjugateSeparableVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate, (verb, particle) =>
+        particle ? `${particle}zu${verb}` : `zu ${verb}`,
+      ),
+    ],
     anyVerb: anyOf`\p{L}+(?:en|ern|eln)`,
     object: anyOf`(?:.* )?`,
     rules: [
@@ -97,8 +107,12 @@ export const german: LanguageData = {
       ['promise', `(?:ich ${MODAL}|^muss|lass mich) {object}{infinitive}`],
       ['promise', `${MODAL} ich {object}{infinitive}`],
       ['promise', `(?:ich (?:muss|werde)|(?:muss|werde) ich) {object}{anyVerb}$`, 'weak'],
-      ['promise', `ich {present}`],
+      ['promise', `ich (?!empfehle|frage? mich){present}`],
       ['promise', `^{object}{present} ich`],
+      ['promise', `(?:ich lasse?|lasse? ich) {object}{causative}`],
+      ['promise', `^(?:du|sie) {receipt}(?= d(?:en|ie|as) )`, 'dated'],
+      ['promise', `^(?=.*\\bd(?:en|ie|as) ){object}{receipt} (?:du|sie)`, 'dated'],
+      ['request', `(?:wärst du|wären sie|sei) so (?:lieb|nett|gut),? {object}{marked}`],
       [
         'request',
         `${anyOf`(?:kannst|könntest|würdest) du, (?:können|könnten|würden) sie, (?:könnt|könntet) ihr, du (?:musst|solltest)`} {object}{infinitive}`,
@@ -122,7 +136,7 @@ export const german: LanguageData = {
     ],
     wordOrder: 'verbLast',
     conjunctions: anyOf`und`,
-    complementCues: anyOf`da?ran, vergiss nicht, vergessen(?: sie nicht)?, erinnere? mich(?: \S+){0,2}, verspreche(?: dir)?, versprochen, versuche`,
+    complementCues: anyOf`so (?:lieb|nett|gut), da?ran, vergiss nicht, vergessen(?: sie nicht)?, erinnere? mich(?: \S+){0,2}, verspreche(?: dir)?, versprochen, versuche`,
     padding: anyOf`bitte, noch(?: mal| einmal)?, nochmal, mal, auch, doch, kurz, schnell, gleich, eben, einfach, unbedingt, auf jeden fall, (?<!und )dann, wenn du (?:willst|magst|möchtest), wenn möglich`,
     personWords: anyOf`er`,
     conditions: anyOf`wenn, falls, angenommen`,
@@ -136,7 +150,7 @@ export const german: LanguageData = {
     taskWords: anyOf`\p{L}*schicken, \p{L}*senden, \p{L}+rufen, melden, buchen, reservieren, bezahlen, kaufen, kümmern, bescheid, \p{L}*(?:bericht|angebot|vertrag|rechnung|entwurf|präsentation|unterlagen|protokoll|liste|termin|antrag), dokumente?, dateie?n?, folien, zahlen, link, formular, tickets?, überweisung, fotos, e-mail, mail, kontakt, nummer, adresse, geschenk, schlüssel`,
     objectRewrites: [
       [
-        anyOf`^(?:(?:ich|dir|mir|uns|euch|ihnen|dich|mich|sich|also|aber|danach|außerdem)(?: |$))+, später, jetzt, gerne?, dir`,
+        anyOf`^(?:(?:ich|dir|mir|uns|euch|ihnen|dich|mich|sich|also|aber|danach|außerdem)(?: |$))+, später, jetzt, gerne?, dir, von mir`,
         '',
       ],
     ],

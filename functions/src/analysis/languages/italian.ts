@@ -8,12 +8,14 @@ import {conjugateVerbs, parseVerbTable} from './verbs';
 const WEAK_VERBS =
   'guardare, parlare, passare, cambiare, cercare, trovare, lasciare, prendere, mettere, leggere, sentire, chiudere';
 const VERBS = `
+  segnalare, comunicare, informare, registrare, scaricare, recuperare, procurare, richiedere,
+  valutare, esaminare, concordare, pianificare, rimandare, segnare, annaffiare, accompagnare,
   mandare, inviare, girare, inoltrare, chiamare, richiamare, telefonare, contattare, ricontattare,
   scrivere, rispondere, avvisare, condividere, preparare, redigere, controllare, ricontrollare,
   verificare, rivedere, rileggere, confermare, correggere, modificare, aggiornare, completare,
   terminare, consegnare, presentare, firmare, approvare, prenotare, fissare, programmare,
   organizzare, spostare, annullare, cancellare, rinnovare, comprare, acquistare, ordinare, pagare,
-  saldare, versare, rimborsare, invitare, chiedere, ringraziare, portare, riportare, prestare,
+  saldare, versare, rimborsare, invitare, chiedere, portare, riportare, prestare,
   ritirare, stampare, caricare, pubblicare, installare, sistemare, riparare, testare, analizzare,
   confrontare, calcolare, creare, compilare, aggiungere, allegare, sollecitare, raccogliere`;
 
@@ -67,6 +69,8 @@ export const italian: LanguageData = {
   actions: {
     verbs: [
       ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate),
+      {infinitive: 'pensare', forms: {charge: ['penso']}},
+      {infinitive: 'mandare', forms: {debt: ['devo']}},
       ...parseVerbTable(
         ['infinitive', 'present', 'future', 'thirdPerson', 'imperative'],
         `
@@ -89,11 +93,17 @@ export const italian: LanguageData = {
         `${anyOf`non (?:ti )?(?:dimenticar|scordar)(?:e|ti), ricorda(?:ti|mi|re)?`} di {infinitive}${ATTACHED}`,
         'idiom',
       ],
+      ['promise', `^(?=(?:il|l[aeo]|i|gli) |l'){object} (?:[tv]e |glie)?l[oaie] {present|future}`],
+      ['promise', `^{object} ?ci {charge} io(?! a \\p{L}+r)`],
+      ['promise', `(?:ti|le|vi) {debt}(?= (?:il|l[aeo]|i|gli|quel(?:la)?) )`],
       ['promise', `{present|future}(?= in contatto| sapere| avere| un'occhiata)`, 'idiom'],
       ['promise', `(?:${I_WILL}|posso) {infinitive}${ATTACHED}`],
       ['promise', `${I_WILL} {anyVerb}`, 'weak'],
       ['promise', `{future}`],
-      ['promise', `(?:io|${PRONOUN}) ${PRONOUNS}{present}`],
+      [
+        'promise',
+        `(?!(?:io )?mi (?:chiamo|chiedo|sento|presento))(?:io|${PRONOUN}) ${PRONOUNS}{present}`,
+      ],
       ['promise', `^{present}(?= io)`],
       ['promise', `^{present}`, 'note'],
       [

@@ -50,7 +50,7 @@ export const japanese: LanguageData = {
     clauseStarts: anyOf`(?<=ので|けど|けれど|ますが|ですが|ますから|ですから|たら|れば|なら(?!な))、?, (?<=ます|ました|です|ください)(?:、|\s)`,
     newsWords: anyOf`決[まめ定], ことに[しな], 合意, 承認, 契約, 予算, 締め?切, 引っ?越, 転職, 転勤, 昇進, 退職, 結婚, 婚約, 妊娠, 出産, 生まれ, 誕生日, 入学, 卒業, 合格, 手術, 入院, 退院, 亡くな, 娘, 息子, 母, 父, 万円, パーセント`,
     pleasantries: anyOf`ありがとう, こんにちは, おはよう, お疲れ, 久しぶり, よろしく, おめでとう, お世話に`,
-    nonNouns: anyOf`.*\p{Script=Hiragana}.*, [月日年円万時分]+`,
+    nonNouns: anyOf`.*\p{Script=Hiragana}.*, [一二三四五六七八九十百千月日年円万時分]+`,
   },
   actions: {
     verbs: [
@@ -98,7 +98,7 @@ export const japanese: LanguageData = {
       ['request', `^{object}{te}(?:おいて)?${PLEASE}${END}`],
       [
         'request',
-        `^{object}の?[おご]?{noun}(?:を?(?:よろしく)?お願い(?:します|いたします|できますか)?|${PLEASE})${END}`,
+        `^{object}の?[おご]?{noun}(?:[を、]?(?:よろしく)?お願い(?:します|いたします|できますか|できる|しても?いい(?:ですか)?)?|${PLEASE})${END}`,
       ],
       ['request', `^{object}{te}(?:おいて)?ね?$`, 'weak'],
       ['plan', `^{object}{stem}ましょう${END}`, 'weak'],

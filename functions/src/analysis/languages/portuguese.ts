@@ -8,6 +8,8 @@ import {conjugateVerbs, parseVerbTable} from './verbs';
 const WEAK_VERBS =
   'olhar, falar, passar, levar, deixar, pegar, mudar, trocar, procurar, começar, fechar, tirar, colocar, entrar';
 const VERBS = `
+  repassar, informar, comunicar, registrar, baixar, editar, validar, avaliar, ajustar,
+  reagendar, desmarcar, separar, anotar, indicar, quitar, regar, recolher, levantar,
   enviar, reenviar, mandar, encaminhar, ligar, telefonar, chamar, contatar, contactar, escrever,
   responder, retornar, avisar, compartilhar, partilhar, preparar, elaborar, montar, revisar,
   verificar, checar, confirmar, atualizar, terminar, finalizar, acabar, completar, entregar,
@@ -33,7 +35,7 @@ function conjugate(verb: string): Verb['forms'] {
 const PRONOUN = '(?:me|te|lhes?|nos|vos)';
 const BEFORE_VERB = `(?:${PRONOUN} )?`;
 const ATTACHED = `(?:-${PRONOUN})?`;
-const I_WILL = anyOf`vou(?: ter (?:que|de)| tentar| precisar)?, irei, tenho (?:que|de), preciso(?: de)?, devo, prometo, fiquei de, deixa(?:-me| eu)`;
+const I_WILL = anyOf`vou(?: ter (?:que|de)| tentar| precisar)?, irei, tenho (?:que|de), preciso(?: de)?, devo, prometo, fi(?:quei|co) de, deixa(?:-me| eu)`;
 const NUMBERS = listOf`uma?, dois|duas, três, quatro, cinco, seis, sete, oito, nove, dez, onze, doze, treze, catorze, quinze`;
 const NUMBER = `\\d{1,2}|${NUMBERS.join('|')}`;
 const WEEKDAY_ENDING = '(?:[ -]feira|(?! (?:vez|via|parte|versão|fase|opção)))';
@@ -92,12 +94,12 @@ export const portuguese: LanguageData = {
       ['promise', `(?:${I_WILL}|posso)${ATTACHED} ${BEFORE_VERB}{infinitive}${ATTACHED}`],
       ['promise', `${I_WILL} ${BEFORE_VERB}{anyVerb}${ATTACHED}`, 'weak'],
       ['promise', `{future}`],
-      ['promise', `(?:eu|te|lhes?) ${BEFORE_VERB}{present}${ATTACHED}`],
-      ['promise', `{present}-${PRONOUN}`],
+      ['promise', `(?:eu|te|lhes?) (?!me )${BEFORE_VERB}{present}${ATTACHED}`],
+      ['promise', `{present}-(?:te|lhes?|vos)`],
       ['promise', `^{present}`, 'weak'],
       [
         'request',
-        `${anyOf`podes?, poderias?, podias?, consegues?, (?:você tem|tens) (?:que|de), ^favor`}${ATTACHED} ${BEFORE_VERB}{infinitive}${ATTACHED}`,
+        `${anyOf`dá (?:para|pra)(?: você)?, podes?, poderias?, podias?, consegues?, (?:você tem|tens) (?:que|de), ^favor`}${ATTACHED} ${BEFORE_VERB}{infinitive}${ATTACHED}`,
       ],
       ['request', `(?:^me|(?:preciso|quero) que(?: você| tu)?(?: me)?) {imperative}s?`],
       ['request', `^{imperative}-(?:me|nos|lhe)`],

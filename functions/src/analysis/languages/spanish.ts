@@ -8,6 +8,8 @@ import {conjugateVerbs, parseVerbTable} from './verbs';
 const WEAK_VERBS =
   'mirar, hablar, llevar, dejar, sacar, cambiar, tomar, pasar, subir, echar, empezar, cerrar, mover';
 const VERBS = `
+  recomendar, conectar, concertar, facilitar, cotizar, depositar, abonar, registrar, anotar,
+  descargar, editar, elaborar, finalizar, validar, reprogramar, felicitar, regar, recopilar,
   enviar, reenviar, mandar, llamar, escribir, contestar, responder, contactar, avisar, compartir,
   preparar, redactar, revisar, repasar, comprobar, verificar, checar, confirmar, leer, actualizar,
   terminar, acabar, completar, entregar, presentar, firmar, aprobar, reservar, agendar, programar,
@@ -31,6 +33,9 @@ const PRESENT_STEMS: Record<string, string> = {
   empezar: 'empiez',
   cerrar: 'cierr',
   mover: 'muev',
+  recomendar: 'recomiend',
+  concertar: 'conciert',
+  regar: 'rieg',
 };
 
 function conjugate(verb: string): Verb['forms'] {
@@ -59,7 +64,7 @@ function conjugate(verb: string): Verb['forms'] {
 
 const PRONOUNS = '(?:(?:me|te|se|les?|nos|os|l[oa]s?) ){0,2}';
 const ATTACHED = '(?:me|te|se|les?|nos|os)?(?:l[oa]s?)?';
-const I_WILL = anyOf`voy a, (?:tengo|tendré|tendría) que, debo, debería, necesito, he de, prometo, me comprometo a, quedé en, me toca, déjame, me (?:encargo|ocupo|encargaré) de`;
+const I_WILL = anyOf`voy a, (?:tengo|tendré|tendría) que, debo, debería, necesito, he de, prometo, me comprometo a, qued[éo] (?:en|de), me toca, déjame, me (?:encargo|ocupo|encargaré) de`;
 const COULD_YOU = anyOf`puedes, podés, podrías?, podéis, puede usted, ^(?:me |nos )?puede, te importa(?:ría)?, tienes que`;
 const NUMBERS = listOf`una?, dos|un par de, tres, cuatro, cinco, seis, siete, ocho, nueve, diez, once, doce, trece, catorce, quince`;
 const NUMBER = `\\d{1,2}|${NUMBERS.join('|')}`;
@@ -96,6 +101,7 @@ export const spanish: LanguageData = {
   actions: {
     verbs: [
       ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate),
+      {infinitive: 'enviar', forms: {debt: ['debo']}},
       ...parseVerbTable(
         ['present', 'future', 'thirdPerson', 'imperative', 'accented', 'subjunctive'],
         `
@@ -116,15 +122,20 @@ export const spanish: LanguageData = {
         'command',
         `${anyOf`no (?:te |se te )?olvid(?:es?|ar)(?: de)?, acuérdate de, ^recuerda, ^recordar`} {anyVerb}${ATTACHED}`,
       ],
+      ['promise', `^(?=(?:el|la|los|las) ){object} (?:te |se |os )?l[oa]s? {present|future}`],
+      ['promise', `(?:te|le|os) {debt}(?= (?:el|la|los|las|es[ea]) )`],
       [
         'promise',
-        `${PRONOUNS}(?:${I_WILL} )?{infinitive|present|future}${ATTACHED}(?= en contacto| un vistazo)`,
+        `${PRONOUNS}(?:${I_WILL} )?{infinitive|present|future}${ATTACHED}(?= en contacto| un vistazo| llegar| saber)`,
         'idiom',
       ],
       ['promise', `(?:${I_WILL}|puedo) {infinitive}${ATTACHED}`],
       ['promise', `${I_WILL} {anyVerb}${ATTACHED}`, 'weak'],
       ['promise', `{future}`],
-      ['promise', `(?:yo|me|te|les?|os|l[oa]s?(?<!^la)) ${PRONOUNS}{present}`],
+      [
+        'promise',
+        `(?:yo|me(?= encargo| ocupo| pongo)|te|les?|os|l[oa]s?(?<!^la)) (?!me llamo)${PRONOUNS}{present}`,
+      ],
       ['promise', `^${PRONOUNS}{present}`, 'weak'],
       ['request', `${COULD_YOU} {infinitive}${ATTACHED}`],
       ['request', `(?:necesito|quiero|te pido) que ${PRONOUNS}{subjunctive}`],
@@ -147,6 +158,7 @@ export const spanish: LanguageData = {
     blockers: anyOf`quizás?, tal vez, a lo mejor, algún día, siempre, normalmente, a veces, cada (?:día|semana|mes|año|mañana), tod[oa]s l[oa]s (?:días|semanas|meses|años|mañanas), los (?:lunes|martes|miércoles|jueves|viernes|sábados|domingos), (?<!de )ayer`,
     weakVerbs: anyOf`${WEAK_VERBS}, hacer, poner, dar, decir`,
     smallTalk: anyOf`
+      ^(?:recomendar|felicitar por|preguntar si), ^presentar$,
       ^(?:ser|estar|ir|tener|llover|dormir|comer|cenar|beber|salir|viajar|descansar|quedar|cumplir|llegar|admitir|reconocer|confesar|pensar|volver),
       ^(?:tomar|pedir|traer|poner|pasar|probar|dar)(?: \S+){0,2} (?:café|té|cerveza|caña|agua|vino|cortado|ensalada|sopa|sal|azúcar|cuenta|carta|menú|postre),
       ^decir(?: que.*| la verdad| una cosa)?$, ^preguntar (?:algo|una cosa), pantalla, ^pasar (?:un )?buen`,

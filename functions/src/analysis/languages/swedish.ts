@@ -6,6 +6,7 @@ import type {LanguageData} from './types';
 import {conjugateVerbs, parseVerbTable} from './verbs';
 
 const AR_VERBS = `
+  koppla ihop, samla in, registrera, deklarera, redigera, utvärdera, kopiera, bifoga, vattna,
   skicka, mejla, maila, messa, sms:a, dela, kontakta, svara, besvara, meddela, informera, fråga,
   kolla, kontrollera, granska, bekräfta, uppdatera, ändra, justera, rätta, avsluta, lämna in,
   lämna tillbaka, leverera, signera, boka, avboka, reservera, planera, ordna, organisera, fixa,
@@ -17,7 +18,7 @@ const ER_VERBS = `
   förlänga, godkänna, anmäla, ansöka, bjuda in, fylla i, lägga till, lägga upp, sätta upp,
   sätta ihop, säga upp, ställa in, följa upp, stämma av, läsa, sända`;
 
-const MODAL = anyOf`ska(?:ll)?(?: försöka)?, måste, behöver, borde, kan, tänker, kommer(?: att)?, lovar att`;
+const MODAL = anyOf`ska(?:ll)?(?: försöka)?, måste, får, behöver, borde, kan, tänker, kommer(?: att)?, lovar att`;
 const NUMBERS = listOf`en|ett, två|ett par, tre, fyra, fem, sex, sju, åtta, nio, tio, elva, tolv`;
 const NUMBER = `\\d{1,2}|${NUMBERS.join('|')}`;
 
@@ -48,6 +49,7 @@ export const swedish: LanguageData = {
         present: [`${verb.slice(0, -1)}er`],
         imperative: [verb.slice(0, -1)],
       })),
+      {infinitive: 'skicka', forms: {receipt: ['får']}},
       ...parseVerbTable(
         ['present', 'imperative'],
         `
@@ -68,7 +70,8 @@ export const swedish: LanguageData = {
       ['promise', `(?:jag ${MODAL}|${MODAL} jag(?: att)?|^måste|låt mig) {infinitive}`],
       ['promise', `(?:jag (?:måste|ska)|(?:måste|ska) jag) {anyVerb}`, 'weak'],
       ['promise', `jag {present}`],
-      ['promise', `{present} jag`],
+      ['promise', `^(?:{object} )?{present} jag`],
+      ['promise', `^(?:du )?{receipt}(?: du)?(?= \\p{L}{3,}(?:en|et|an|na)$)`, 'dated'],
       [
         'request',
         `${anyOf`(?:kan|kunde) (?:du|ni), skulle (?:du|ni) kunna, du (?:måste|behöver)`} {infinitive}`,

@@ -12,6 +12,12 @@ export interface TextData {
   abbreviations: Pattern;
   /** Hesitations, removed anywhere. */
   fillers: Pattern;
+  /** Words that are correctly said twice in a row. */
+  repeatableWords: Pattern;
+  /** Hedges and pronouns that make a sentence hard to read out of context. */
+  vagueWords: Pattern;
+  /** Words that state what is to happen. */
+  intentWords: Pattern;
   /** Discourse markers, removed at the start of a sentence or clause. */
   openers: Pattern;
   /** A match starts a new clause, with or without punctuation. */
@@ -99,6 +105,8 @@ export interface ActionData {
   taskWords: Pattern;
   /** Applied to a title without its verb. A replacement may contain `{speaker}` or `{listener}`. */
   objectRewrites: Rewrite[];
+  /** Pronouns in a title that a noun phrase mentioned shortly before can replace. */
+  objectPronouns?: {pattern: Pattern; article: string};
   /** What `{speaker}` and `{listener}` become when no name is known. */
   partyNames?: {owner: string; contact: string};
   priorities: {low: Pattern; urgent: Pattern; high: Pattern};
