@@ -4,6 +4,7 @@ import {
   SHARED_FILES_DIRECTORY,
 } from '../../../app/device/integrationServices';
 import {generateId} from '../../../core/records/ids';
+import {MINUTE_MS} from '../../../core/time/durations';
 import {browserFiles} from './fileServices';
 
 const DIALLER_DIRECTORY: FilePath = 'documents/fake-dialler';
@@ -50,6 +51,8 @@ export function createIntegrationServices(): IntegrationDeviceServices {
         return entries.map(entry => ({
           ...entry,
           mimeType: null,
+          // The simulated call ended a minute before the owner returned to the app.
+          modifiedAt: entry.modifiedAt - MINUTE_MS,
           copyTo: async path =>
             browserFiles.appendContent(
               path,
