@@ -20,6 +20,7 @@ const ESM_ONLY_PACKAGES = [
   'boolbase',
   'css-select',
   'css-what',
+  'cssomnom',
   'dom[^/]+',
   'entities',
   'htmlparser2',

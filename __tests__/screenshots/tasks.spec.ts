@@ -7,6 +7,8 @@ import {dragTaskCard} from '../support/taskBoard';
 
 test('tasks, the inbox and the weekly e-mail', async ({page, demoAccount}) => {
   await signInForScreenshots(page, demoAccount);
+  await expect(getText(page, 'Due soon')).toBeVisible();
+  await captureScreen(page, 'feed-top');
   await getButton(page, /^To review ·/).click();
   await captureScreen(page, 'feed-to-review');
   await getButton(page, /^Notifications/).click();
@@ -67,4 +69,24 @@ test('empty states and notification settings', async ({page, account}) => {
   await getButton(page, 'New task').click();
   await getButton(page, 'Save').click();
   await captureScreen(page, 'task-new-error');
+});
+
+test('a task from a transcript segment', async ({page, demoAccount}) => {
+  await signInForScreenshots(page, demoAccount);
+  await page.goto('/interactions/coffee-with-priya');
+  await openTab(page, 'Transcript');
+  await getButton(page, 'Options for this turn').nth(1).click();
+  await page.getByRole('dialog').getByRole('button', {name: /task/i}).click();
+  await expect(getButton(page, /^Play from/)).toBeVisible();
+  await captureScreen(page, 'task-from-segment');
+});
+
+test('the mail and push panel beside the preview', async ({page}) => {
+  await page.setViewportSize({width: 1100, height: 900});
+  await page.goto('/');
+  await page
+    .getByText(/^Your week ahead/)
+    .first()
+    .click();
+  await page.screenshot({path: 'screenshots/dev-page-notifications.png'});
 });

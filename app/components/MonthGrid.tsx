@@ -177,5 +177,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  tallDay: {paddingTop: SPACING.small, paddingBottom: SPACING.tiny},
   marker: {width: 5, height: 5, borderRadius: RADII.pill},
 });

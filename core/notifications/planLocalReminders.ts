@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import type {User} from '../account/types';
 import {listEventReminders} from '../calendar/reminders';
@@ -44,6 +45,9 @@ function listImportantDateReminders(
     ({contactId}) => contacts[contactId]?.deletedAt === null,
   );
   const firstReminderAt = getNextDailyReminderAt(user.timezone, now);
+  const getReminderAt = memoize((dayStart: number) =>
+    getNextDailyReminderAt(user.timezone, dayStart - DAY_MS),
+  );
   return listUpcomingDates(dates, firstReminderAt, user.timezone, DAILY_REMINDER_DAY_COUNT)
     .filter(({daysUntil}) => daysUntil > 0)
     .slice(0, MAX_PENDING_REMINDER_COUNT)
@@ -54,7 +58,7 @@ function listImportantDateReminders(
         contacts[occurrence.date.contactId],
         'tomorrow',
       ),
-      at: getNextDailyReminderAt(user.timezone, occurrence.startAt - DAY_MS),
+      at: getReminderAt(occurrence.startAt),
     }));
 }
 

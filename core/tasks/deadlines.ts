@@ -19,6 +19,11 @@ export function createDayDeadline(at: number | Date): Deadline {
   return {dueAt: new Date(at).setHours(23, 59, 0, 0), hasDueTime: false};
 }
 
+export function isDayDeadlineInZone(dueAt: number, timezone: string): boolean {
+  const date = new TZDate(dueAt, timezone);
+  return date.getHours() === 23 && date.getMinutes() === 59;
+}
+
 /** Returns `deadline` on the local day of `day`, with its time if it has one. */
 export function setDeadlineDay({dueAt, hasDueTime}: Deadline, day: number | Date): Deadline {
   if (dueAt === null || !hasDueTime) {

@@ -1,9 +1,8 @@
-import {TZDate} from '@date-fns/tz';
 import {buildTouchRemovalWrites, buildTouchWrites, type TouchRecords} from '../contacts/touches';
 import {buildActivityDeleteWrite, buildActivityWrite} from '../feed/activityWrites';
 import {generateId} from '../records/ids';
 import {buildCreateWrite, buildDeleteWrite, buildUpdateWrite, type Write} from '../records/writes';
-import {getDefaultRemindAt, transposeInstant} from './deadlines';
+import {getDefaultRemindAt, isDayDeadlineInZone, transposeInstant} from './deadlines';
 import type {Task, TaskStatus} from './types';
 
 export function createTask(
@@ -137,7 +136,7 @@ export function buildDeadlineTimezoneWrites(
 ): Write[] {
   return tasks.filter(isTaskOpen).flatMap(({id, dueAt, hasDueTime, remindAt}) => {
     // A deadline at another hour was not set in `previousZone`, or another phone has moved it.
-    if (dueAt === null || hasDueTime || new TZDate(dueAt, previousZone).getHours() !== 23) {
+    if (dueAt === null || hasDueTime || !isDayDeadlineInZone(dueAt, previousZone)) {
       return [];
     }
     return buildUpdateWrite('tasks', id, {

@@ -1,13 +1,14 @@
 import {act, screen} from '@testing-library/react-native';
 import {WriteRejectedError} from '../../../app/services/backend';
 import {DAY_MS} from '../../../core/time/durations';
-import {buildInteraction, buildTask, NOW} from '../../support/factories';
+import {buildContact, buildInteraction, buildTask, buildUser, NOW} from '../../support/factories';
 import {flushUpdates, pressButton, pressElement, renderApp} from '../../support/renderApp';
 
 const DUE_TASK = buildTask({id: 'task', dueAt: NOW + DAY_MS});
 
 async function rejectCompletion() {
-  const app = await renderApp({records: {tasks: [DUE_TASK]}});
+  const users = [buildUser({language: 'en-GB'})];
+  const app = await renderApp({records: {users, tasks: [DUE_TASK]}});
   app.backend.database.commit.mockRejectedValue(new WriteRejectedError());
   await pressElement(screen.getByRole('checkbox'));
   await flushUpdates(1000);
@@ -38,6 +39,18 @@ test('Undo reopens a completed task', async () => {
   await pressButton('Undo');
 
   expect(getRecords().tasks.task).toEqual(DUE_TASK);
+});
+
+test('Undo restores a lastTouchAt that has no record of its own', async () => {
+  const contacts = [buildContact({id: 'maya', lastTouchAt: NOW - DAY_MS})];
+  const {getRecords} = await renderApp({
+    records: {contacts, tasks: [{...DUE_TASK, contactId: 'maya'}]},
+  });
+  await pressElement(screen.getByRole('checkbox'));
+
+  await pressButton('Undo');
+
+  expect(getRecords().contacts.maya.lastTouchAt).toBe(NOW - DAY_MS);
 });
 
 test('the offline banner shows without a connection', async () => {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {DAY_MS} from '../../../core/time/durations';
-import {buildTask, NOW} from '../../support/factories';
+import {buildInteraction, buildTask, NOW} from '../../support/factories';
 import {enterText, pressButton, pressElement, renderApp} from '../../support/renderApp';
 
 const TASK = buildTask({id: 'task'});
@@ -118,4 +118,17 @@ test('Undo restores a deleted task', async () => {
   await pressButton('Undo');
 
   expect(getRecords().tasks.task).toEqual(TASK);
+});
+
+test("an extracted task's play button seeks to sourceStartMs", async () => {
+  const interactions = [buildInteraction({id: 'coffee', status: 'ready', audioKey: 'audio'})];
+  const tasks = [
+    {...TASK, sourceInteractionId: 'coffee', sourceStartMs: 30_000, sourceQuote: 'I will send it.'},
+  ];
+  const {backend, device} = await renderApp({path: 'tasks/task', records: {interactions, tasks}});
+  backend.api.request.mockResolvedValue({base64: 'YQ==', chunkCount: 1});
+
+  await pressButton('Play from 0:30');
+
+  expect(device.audioPlayer.positionMs).toBe(30_000);
 });

@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk';
-import pick from 'lodash/pick';
+import {buildTouchWrites} from '../../../core/contacts/touches';
 import {formatTasksIcs, isTaskExportable} from '../../../core/tasks/formatTasksIcs';
 import {
   buildDeadlineTimezoneWrites,
@@ -9,10 +9,11 @@ import {
   buildTaskUpdateWrites,
 } from '../../../core/tasks/taskWrites';
 import type {Task} from '../../../core/tasks/types';
+import {selectRecord, selectRecords} from '../selectors/recordSelectors';
 import {selectTasks} from '../selectors/taskSelectors';
 import type {AppThunk} from '../store';
 import {shareTextFile} from './shareThunks';
-import {saveUndoableWrites, saveWrites, type WriteSource} from './writeThunks';
+import {saveUndoableWrites, saveWrites} from './writeThunks';
 
 const MAX_OPERATION_WRITE_COUNT = 200;
 
@@ -25,20 +26,25 @@ export function addTask(task: Task): AppThunk {
 
 /** Offers Undo when `changes` complete the task. */
 export function updateTask(task: Task, changes: Partial<Task>): AppThunk {
-  function createWriteSource(fields: Partial<Task>): WriteSource {
-    return records => buildTaskUpdateWrites(records, task.id, fields, Date.now());
-  }
-
-  return (dispatch, _getState, {device, messages}) => {
+  return (dispatch, getState, {device, messages}) => {
+    const writes = buildTaskUpdateWrites(selectRecords(getState()), task.id, changes, Date.now());
     if (changes.status !== 'done') {
-      dispatch(saveWrites(createWriteSource(changes)));
+      dispatch(saveWrites(writes));
       return;
     }
+    const contact = selectRecord(getState(), 'contacts', changes.contactId ?? task.contactId);
+    // Reopening recomputes `lastTouchAt` from records, and an imported touch has no record.
+    const touchWrites = contact?.lastTouchAt
+      ? buildTouchWrites([contact.id], contact.lastTouchAt)
+      : [];
     device.playHaptic('success');
     dispatch(
       saveUndoableWrites(
-        createWriteSource(changes),
-        createWriteSource(pick(task, 'status')),
+        writes,
+        records => [
+          ...buildTaskUpdateWrites(records, task.id, {status: task.status}, Date.now()),
+          ...touchWrites,
+        ],
         messages.t('tasks.completed'),
       ),
     );
@@ -70,7 +76,11 @@ export function deleteTask(task: Task): AppThunk {
 }
 
 export function moveDeadlinesToTimezone(previousZone: string, nextZone: string): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, {device}) => {
+    // Screens show deadlines in the phone's zone, where a move to any other zone could change the day.
+    if (nextZone !== device.getRegionalSettings().timeZone) {
+      return;
+    }
     const writes = buildDeadlineTimezoneWrites(
       selectTasks(getState()),
       previousZone,
