@@ -21,7 +21,8 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-webview',
 ];
 const FIREBASE_CLIENT = ['/firebase', '/firebase/*'];
-const FIREBASE_SERVER = ['firebase-admin', 'firebase-functions'];
+// `@date-fns/tz` does not work on Hermes; see core/time/zones.ts.
+const SERVER_ONLY_LIBRARIES = ['firebase-admin', 'firebase-functions', '@date-fns/tz'];
 const REACT = ['react', 'react-*', '@react-*/*'];
 const APP = ['../**/app/**'];
 const FUNCTIONS = ['../**/functions/**'];
@@ -75,7 +76,15 @@ module.exports = {
     },
     {
       files: ['core/**'],
-      rules: forbidImports(APP, FUNCTIONS, EXTENSION, DEV, REACT, FIREBASE_CLIENT, FIREBASE_SERVER),
+      rules: forbidImports(
+        APP,
+        FUNCTIONS,
+        EXTENSION,
+        DEV,
+        REACT,
+        FIREBASE_CLIENT,
+        SERVER_ONLY_LIBRARIES,
+      ),
     },
     {
       files: ['App.tsx', 'index.js', 'app/**'],
@@ -83,25 +92,25 @@ module.exports = {
         FUNCTIONS,
         EXTENSION,
         DEV,
-        FIREBASE_SERVER,
+        SERVER_ONLY_LIBRARIES,
         FIREBASE_CLIENT,
         NATIVE_ONLY_LIBRARIES,
       ),
     },
     {
       files: ['app/services/**'],
-      rules: forbidImports(FUNCTIONS, EXTENSION, DEV, FIREBASE_SERVER, NATIVE_ONLY_LIBRARIES),
+      rules: forbidImports(FUNCTIONS, EXTENSION, DEV, SERVER_ONLY_LIBRARIES, NATIVE_ONLY_LIBRARIES),
     },
     {
       files: ['app/device/native/**'],
-      rules: forbidImports(FUNCTIONS, EXTENSION, DEV, FIREBASE_SERVER, FIREBASE_CLIENT),
+      rules: forbidImports(FUNCTIONS, EXTENSION, DEV, SERVER_ONLY_LIBRARIES, FIREBASE_CLIENT),
     },
     {
       files: ['functions/**'],
       env: {node: true},
       rules: forbidImports(APP, EXTENSION, DEV, REACT, FIREBASE_CLIENT),
     },
-    {files: ['extension/**'], rules: forbidImports(APP, FUNCTIONS, DEV, FIREBASE_SERVER)},
+    {files: ['extension/**'], rules: forbidImports(APP, FUNCTIONS, DEV, SERVER_ONLY_LIBRARIES)},
     {
       files: ['__tests__/**'],
       env: {jest: true},

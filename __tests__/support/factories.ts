@@ -33,7 +33,7 @@ export function buildUser(fields: Partial<User> = {}): User {
     },
     fields.createdAt ?? NOW,
   );
-  return {...user, isOnboarded: true, ...fields};
+  return {...user, isOnboarded: true, language: 'en-GB', ...fields};
 }
 
 export function buildContact(fields: Partial<Contact> = {}): Contact {

@@ -1,7 +1,7 @@
-import {TZDate} from '@date-fns/tz';
 import {addDays} from 'date-fns/addDays';
 import {startOfDay} from 'date-fns/startOfDay';
 import {DAY_MS, MINUTE_MS} from '../time/durations';
+import {toWallClock} from '../time/zones';
 import {isMeeting} from './events';
 import type {CalendarEvent} from './types';
 
@@ -16,7 +16,7 @@ export function getEventDays({startAt, endAt, allDay, timeZone}: EventTimes): {
   lastDay: number;
 } {
   function getDayStart(at: number): number {
-    const date = allDay ? new TZDate(at, timeZone) : new Date(at);
+    const date = allDay ? toWallClock(at, timeZone) : new Date(at);
     return new Date(date.getFullYear(), date.getMonth(), date.getDate()).getTime();
   }
   return {firstDay: getDayStart(startAt), lastDay: getDayStart(Math.max(startAt, endAt - 1))};

@@ -1,5 +1,5 @@
-import {TZDate} from '@date-fns/tz';
 import {DAY_MS} from '../time/durations';
+import {fromWallClock, toWallClock} from '../time/zones';
 import type {ImportantDate} from './types';
 
 /** A year that has every month and day. */
@@ -38,7 +38,7 @@ export function listUpcomingDates(
   timeZone: string,
   maxDaysUntil: number = Infinity,
 ): DateOccurrence[] {
-  const today = new TZDate(now, timeZone);
+  const today = toWallClock(now, timeZone);
   const currentYear = today.getFullYear();
   const todayUtc = Date.UTC(currentYear, today.getMonth(), today.getDate());
 
@@ -55,7 +55,10 @@ export function listUpcomingDates(
       occurrences.push({
         date,
         daysUntil,
-        startAt: new TZDate(year, date.month - 1, getObservedDay(date, year), timeZone).getTime(),
+        startAt: fromWallClock(
+          new Date(year, date.month - 1, getObservedDay(date, year)),
+          timeZone,
+        ),
         yearCount: date.year !== null && date.year < year ? year - date.year : null,
       });
     }

@@ -1,8 +1,8 @@
-import {TZDate, tzOffset} from '@date-fns/tz';
 import {addDays} from 'date-fns/addDays';
 import {set} from 'date-fns/set';
 import {DEFAULT_LANGUAGE} from '../i18n/createTranslator';
 import {buildUpdateWrite, type Write} from '../records/writes';
+import {fromWallClock, isValidTimeZone, toWallClock} from '../time/zones';
 import {
   NOTIFICATION_CHANNELS,
   NOTIFICATION_KINDS,
@@ -38,12 +38,13 @@ export interface NotificationUserFields extends ScheduleFields {
 
 function getNextLocalHour(hours: number, timezone: string, now: number, weekday?: number): number {
   // The dispatcher calls this for every user, so one user's invalid `timezone` must not stop it.
-  const validTimezone = Number.isNaN(tzOffset(timezone, new Date(now))) ? 'UTC' : timezone;
-  let date = set(new TZDate(now, validTimezone), {hours, minutes: 0, seconds: 0, milliseconds: 0});
-  while (date.getTime() <= now || (weekday !== undefined && date.getDay() !== weekday)) {
+  const validTimezone = isValidTimeZone(timezone) ? timezone : 'UTC';
+  const localNow = toWallClock(now, validTimezone);
+  let date = set(localNow, {hours, minutes: 0, seconds: 0, milliseconds: 0});
+  while (date <= localNow || (weekday !== undefined && date.getDay() !== weekday)) {
     date = addDays(date, 1);
   }
-  return date.getTime();
+  return fromWallClock(date, validTimezone);
 }
 
 /** Returns the first 09:00 in `timezone` after `now`. */
@@ -53,7 +54,8 @@ export function getNextDailyReminderAt(timezone: string, now: number): number {
 
 /** Returns the last 09:00 in `timezone` that is not after `now`. */
 export function getLatestDailyReminderAt(timezone: string, now: number): number {
-  return addDays(new TZDate(getNextDailyReminderAt(timezone, now), timezone), -1).getTime();
+  const nextReminder = toWallClock(getNextDailyReminderAt(timezone, now), timezone);
+  return fromWallClock(addDays(nextReminder, -1), timezone);
 }
 
 /** Returns the first Monday 07:00 in `timezone` after `now`. */

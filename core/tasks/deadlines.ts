@@ -1,7 +1,7 @@
-import {TZDate} from '@date-fns/tz';
 import {subDays} from 'date-fns/subDays';
 import {DAILY_REMINDER_HOUR} from '../notifications/userFields';
 import {HOUR_MS} from '../time/durations';
+import {fromWallClock, toWallClock} from '../time/zones';
 import type {Task} from './types';
 
 export type Deadline = Pick<Task, 'dueAt' | 'hasDueTime'>;
@@ -20,7 +20,7 @@ export function createDayDeadline(at: number | Date): Deadline {
 }
 
 export function isDayDeadlineInZone(dueAt: number, timezone: string): boolean {
-  const date = new TZDate(dueAt, timezone);
+  const date = toWallClock(dueAt, timezone);
   return date.getHours() === 23 && date.getMinutes() === 59;
 }
 
@@ -84,13 +84,5 @@ export function getAdjustedRemindAt(
 
 /** Returns the instant that has in `nextZone` the wall-clock time that `at` has in `previousZone`. */
 export function transposeInstant(at: number, previousZone: string, nextZone: string): number {
-  const date = new TZDate(at, previousZone);
-  return new TZDate(
-    date.getFullYear(),
-    date.getMonth(),
-    date.getDate(),
-    date.getHours(),
-    date.getMinutes(),
-    nextZone,
-  ).getTime();
+  return fromWallClock(toWallClock(at, previousZone), nextZone);
 }

@@ -131,6 +131,7 @@ describe('Event detail', () => {
     await renderEvent({}, {contacts: [MAYA]});
 
     await pressButton('Record this meeting');
+    await pressButton('Start recording');
 
     expect(screen.getByRole('button', {name: /From “Pilot review”/})).toHaveTextContent(
       /Maya Chen/,

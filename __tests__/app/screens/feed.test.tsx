@@ -1,14 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
 import {WriteRejectedError} from '../../../app/services/backend';
 import {DAY_MS} from '../../../core/time/durations';
-import {buildContact, buildInteraction, buildTask, buildUser, NOW} from '../../support/factories';
+import {buildContact, buildInteraction, buildTask, NOW} from '../../support/factories';
 import {flushUpdates, pressButton, pressElement, renderApp} from '../../support/renderApp';
 
 const DUE_TASK = buildTask({id: 'task', dueAt: NOW + DAY_MS});
 
 async function rejectCompletion() {
-  const users = [buildUser({language: 'en-GB'})];
-  const app = await renderApp({records: {users, tasks: [DUE_TASK]}});
+  const app = await renderApp({records: {tasks: [DUE_TASK]}});
   app.backend.database.commit.mockRejectedValue(new WriteRejectedError());
   await pressElement(screen.getByRole('checkbox'));
   await flushUpdates(1000);

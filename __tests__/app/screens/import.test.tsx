@@ -7,7 +7,7 @@ const MAYA = buildContact({id: 'maya', emails: ['maya@example.com']});
 
 async function openSources(device = createFakeDevice(), contacts = [MAYA]) {
   const app = await renderApp({device, records: {contacts}});
-  await pressElement(screen.getByLabelText(/^Contacts/));
+  await pressElement(screen.getByText('Contacts'));
   await pressButton(/^Import/);
   return app;
 }

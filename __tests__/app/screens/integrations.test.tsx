@@ -65,7 +65,7 @@ describe('pairing', () => {
     const {backend} = await openIntegrations({records: {channelLinks: [link]}});
 
     await pressButton('Unlink Telegram');
-    await pressButton('Unlink');
+    await pressElement(screen.getByLabelText('Unlink'));
 
     expect(backend.api.request).toHaveBeenCalledWith('DELETE', '/channel-links/telegram');
   });

@@ -3,7 +3,7 @@ import {listNames, parseFile} from '../../support/contactFiles';
 
 const CLEAN_FILE = `Name,Email,Phone,Company,Birthday
 Zoë Müller,zoe@example.com,+44 20 7946 0018,"Acme, Inc.",1990-04-25
-José García,jose@example.org,020 7946 0019,Café Crème,1985-12-03
+José García,jose@example.org,020 7946 0019,Café Bleu,1985-12-03
 `;
 
 function replaceDelimiter(delimiter) {

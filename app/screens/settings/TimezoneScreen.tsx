@@ -1,4 +1,4 @@
-import {TZDate} from '@date-fns/tz';
+import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/Toast';
@@ -39,7 +39,7 @@ export function TimezoneScreen(): ReactElement {
     const name = id === AUTOMATIC_ID ? deviceTimezone : findSupportedTimezone(id);
     return name
       ? t('settings.timezone.offset', {
-          offset: TZDate.tz(name).toISOString().slice(-'+00:00'.length),
+          offset: formatInTimeZone(Date.now(), name, 'xxx'),
         })
       : '';
   }

@@ -1,10 +1,10 @@
-import {tzOffset} from '@date-fns/tz';
 import TIME_ZONES from '@vvo/tzdb/raw-time-zones.json';
 import {getCountries, getCountryCallingCode} from 'libphonenumber-js';
 import memoize from 'lodash/memoize';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import {normalizeText} from '../../../core/text/normalizeText';
+import {isValidTimeZone} from '../../../core/time/zones';
 
 export interface SettingOption {
   id: string;
@@ -71,5 +71,5 @@ export function findTimezoneOptionId(timezone: string): string | undefined {
 /** An older phone can know a zone only by a former name, such as `Europe/Kiev`, or not at all. */
 export function findSupportedTimezone(optionId: string): string | undefined {
   const aliases = TIME_ZONES.find(({name}) => name === optionId)?.group ?? [];
-  return [optionId, ...aliases].find(name => !Number.isNaN(tzOffset(name, new Date())));
+  return [optionId, ...aliases].find(isValidTimeZone);
 }

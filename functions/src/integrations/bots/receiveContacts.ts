@@ -2,6 +2,7 @@ import {createContact} from '../../../../core/contacts/createContact';
 import {buildMergeFieldWrites} from '../../../../core/contacts/mergeFields';
 import {getDisplayName} from '../../../../core/contacts/names';
 import {ImportRefusedError} from '../../../../core/import/limits';
+import {getStorableFields, type StorableFields} from '../../../../core/import/storableFields';
 import type {ImportedContact} from '../../../../core/import/types';
 import {buildSetWrite} from '../../../../core/records/writes';
 import {parseContactFile} from '../../import/parseContactFile';
@@ -28,7 +29,7 @@ function parseContacts(fileBytes: Buffer, defaultCountry: string): ImportedConta
 function saveContact(
   {services: {firestore, getNow}, user, t}: BotContext,
   findContact: ContactMatcher,
-  incoming: ImportedContact,
+  incoming: StorableFields,
 ): Promise<string> {
   return firestore.runTransaction(async transaction => {
     const match = await findContact(transaction, incoming);
@@ -75,8 +76,7 @@ export async function receiveVCards(context: BotContext, vCardBytes: Buffer): Pr
     const invalidValues = contact.validationErrors
       .filter(({field}) => field === 'phone' || field === 'email')
       .map(({value}) => value);
-    const notes = [contact.notes, ...invalidValues].join('\n').trim();
-    lines.push(await saveContact(context, findContact, {...contact, notes}));
+    lines.push(await saveContact(context, findContact, getStorableFields(contact)));
     lines.push(...invalidValues.map(value => t('contacts.invalidValue', {value})));
   }
   return lines.join('\n');
