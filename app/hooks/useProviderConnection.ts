@@ -39,6 +39,7 @@ export function useProviderConnection(purpose: ConnectionPurpose): ProviderConne
     const {t, showToast} = messages;
     const textsByCode: Partial<Record<string, string>> = {
       network: t('common.networkError'),
+      rate_limited: t('common.rateLimited'),
       scope_denied: t(`providers.scopeDenied.${purpose}`),
     };
     showToast({text: textsByCode[code ?? ''] ?? t('providers.failed'), tone: 'error'});

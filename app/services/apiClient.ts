@@ -1,4 +1,4 @@
-import axios, {isAxiosError} from 'axios';
+import axios, {type AxiosResponse, isAxiosError} from 'axios';
 import {MINUTE_MS} from '../../core/time/durations';
 
 /** Enough for one upload chunk on a slow mobile connection. */
@@ -23,6 +23,11 @@ export interface ApiClient {
   ): Promise<Result>;
 }
 
+/** Cloud Functions itself answers 429, without a JSON body, when no instance is free. */
+function getErrorCode({status, data}: AxiosResponse): string {
+  return data?.code ?? (status === 429 ? 'rate_limited' : 'internal');
+}
+
 export function createApiClient(
   baseURL: string,
   getIdToken: (forceRefresh: boolean) => Promise<string>,
@@ -45,7 +50,7 @@ export function createApiClient(
       } catch (error) {
         const response = isAxiosError(error) ? error.response : undefined;
         isTokenRefused = response?.status === 401;
-        const code = response ? (response.data?.code ?? 'internal') : 'network';
+        const code = response ? getErrorCode(response) : 'network';
         throw new ApiError(code, response?.data?.message ?? (error as Error).message);
       }
     },

@@ -15,6 +15,7 @@ import {createApi} from './platform/createApi';
 import {isAccountDeleted, skipDeletedAccounts} from './platform/deletionMarker';
 import {dispatchDueJobs} from './platform/dispatchDueJobs';
 import {executeJob, type Job} from './platform/jobs';
+import {throwRedactedError} from './platform/redactError';
 import {SECRETS_NAME} from './platform/settings';
 
 export interface DeploymentOptions {
@@ -26,6 +27,9 @@ const PRODUCTION_OPTIONS: DeploymentOptions = {secrets: [SECRETS_NAME], minBacko
 
 /** Each job sends up to `segmentConcurrency` requests; the product is the recognizer's load. */
 const MAX_CONCURRENT_TRANSCRIPTION_JOBS = 4;
+
+/** About a day of attempts, so that a bot's voice note outlasts an outage of its provider. */
+const MAX_JOB_ATTEMPT_COUNT = 30;
 
 export function createFunctions(
   services: Services,
@@ -39,10 +43,10 @@ export function createFunctions(
   const deletionHandlers = modules.flatMap(module => module.deletionHandlers ?? []);
 
   function createQueueFunction(options: TaskQueueOptions): TaskQueueFunction<Job> {
-    const retryConfig = {maxAttempts: 10, minBackoffSeconds};
+    const retryConfig = {maxAttempts: MAX_JOB_ATTEMPT_COUNT, minBackoffSeconds};
     return onTaskDispatched<Job>(
       {secrets, retryConfig, timeoutSeconds: JOB_TIMEOUT_SECONDS, memory: '1GiB', ...options},
-      request => executeJob(jobHandlers, request.data),
+      request => executeJob(jobHandlers, request.data).catch(throwRedactedError),
     );
   }
 
@@ -71,7 +75,9 @@ export function createFunctions(
         },
         async ({params: {ownerId, recordId}}) => {
           if (!(await isAccountDeleted(services.firestore, ownerId))) {
-            await Promise.all(handlers.map(({handle}) => handle(ownerId, recordId)));
+            await Promise.all(handlers.map(({handle}) => handle(ownerId, recordId))).catch(
+              throwRedactedError,
+            );
           }
         },
       ),

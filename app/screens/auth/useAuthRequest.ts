@@ -15,6 +15,7 @@ const ERROR_KEYS: Partial<Record<string, ParseKeys>> = {
   'auth/too-many-requests': 'auth.errors.tooManyRequests',
   'auth/network-request-failed': 'common.networkError',
   network: 'common.networkError',
+  rate_limited: 'common.rateLimited',
 };
 
 /** For a signed-in owner, who has entered no email address. */

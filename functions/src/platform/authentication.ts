@@ -1,8 +1,8 @@
 import type {Request, RequestHandler, Response} from 'express';
 import type {Auth, DecodedIdToken} from 'firebase-admin/auth';
+import type {Firestore} from 'firebase-admin/firestore';
 import {SECOND_MS} from '../../../core/time/durations';
 import {assertAccountActive, getDeletionMarkerRef} from './deletionMarker';
-import type {PlatformServices} from './featureModule';
 import {HttpError} from './http';
 
 export async function verifyBearerToken(auth: Auth, request: Request): Promise<DecodedIdToken> {
@@ -15,10 +15,7 @@ export async function verifyBearerToken(auth: Auth, request: Request): Promise<D
   });
 }
 
-export function requireOwner({
-  auth,
-  firestore,
-}: Pick<PlatformServices, 'auth' | 'firestore'>): RequestHandler {
+export function requireOwner(auth: Auth): RequestHandler {
   return async (request, response, next) => {
     const token = await verifyBearerToken(auth, request);
     // The browser extension signs in with its own uid and an `ownerId` claim.
@@ -29,8 +26,14 @@ export function requireOwner({
         'A token with an ownerId claim cannot call this route.',
       );
     }
-    assertAccountActive(await getDeletionMarkerRef(firestore, token.uid).get());
     response.locals.token = token;
+    next();
+  };
+}
+
+export function requireActiveAccount(firestore: Firestore): RequestHandler {
+  return async (_request, response, next) => {
+    assertAccountActive(await getDeletionMarkerRef(firestore, getOwnerId(response)).get());
     next();
   };
 }

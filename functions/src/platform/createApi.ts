@@ -1,17 +1,23 @@
 import cors from 'cors';
 import express, {type Express} from 'express';
-import {requireOwner} from './authentication';
+import {getOwnerId, requireActiveAccount, requireOwner} from './authentication';
 import type {FeatureModule, PlatformServices} from './featureModule';
 import {HttpError, sendErrorResponse} from './http';
+import {enforceLimits, getCallerAddress, OWNER_LIMITS, PUBLIC_LIMITS} from './requestLimits';
 
 export function createApi(services: PlatformServices, modules: FeatureModule[]): Express {
   const api = express();
   api.disable('x-powered-by');
   // Callers authenticate with a header and never with a cookie, so any origin is safe.
-  api.use(cors({maxAge: 3600}), ...modules.flatMap(module => module.publicRoutes ?? []));
+  api.use(cors({maxAge: 3600}));
   api.use(
-    requireOwner(services),
-    express.json({limit: '2mb'}),
+    enforceLimits(PUBLIC_LIMITS, getCallerAddress),
+    ...modules.flatMap(module => module.publicRoutes ?? []),
+  );
+  api.use(
+    requireOwner(services.auth),
+    enforceLimits(OWNER_LIMITS, (_request, response) => getOwnerId(response)),
+    requireActiveAccount(services.firestore),
     ...modules.flatMap(module => module.ownerRoutes ?? []),
   );
   api.get('/capabilities', (_request, response) => {

@@ -25,7 +25,7 @@ export interface DeletionHandler {
 export interface FeatureModule {
   /** Routes that require the owner's ID token. JSON bodies are already parsed. */
   ownerRoutes?: Router;
-  /** Routes that do their own authentication and body parsing. */
+  /** Routes that do their own authentication. Each needs an entry in `PUBLIC_LIMITS`. */
   publicRoutes?: Router;
   jobHandlers?: JobHandler[];
   dueJobSources?: DueJobSource[];

@@ -1,6 +1,7 @@
 import type {NextFunction, Request, Response} from 'express';
 import * as logger from 'firebase-functions/logger';
 import Joi from 'joi';
+import {redactError} from './redactError';
 
 /** An error whose `code` and `message` are sent to the caller. */
 export class HttpError extends Error {
@@ -41,13 +42,17 @@ export function sendErrorResponse(
     return;
   }
   // Express and its body parsers set a 4xx `status` on errors that the request caused.
-  const {status = 500, stack} = error as {status?: number; stack?: string};
+  const {status = 500} = error as {status?: number};
   if (status < 500 && ('expose' in (error as object) || error instanceof URIError)) {
     response
       .status(status)
-      .json({code: 'invalid_request', message: 'The request is malformed or too large.'});
+      .json(
+        status === 413
+          ? {code: 'too_large', message: 'The body exceeds the size limit.'}
+          : {code: 'invalid_request', message: 'The request is malformed.'},
+      );
     return;
   }
-  logger.error('Request failed.', {route: request.route?.path, stack});
+  logger.error('Request failed.', {route: request.route?.path, stack: redactError(error).stack});
   response.status(500).json({code: 'internal', message: 'The request failed on the server.'});
 }

@@ -25,7 +25,7 @@ export async function sendText(
     if (!(error instanceof ProviderError && error.isPermanent)) {
       throw error;
     }
-    logger.warn('The provider refused a bot message.', {channel, cause: error.message});
+    logger.warn('The provider refused a bot message.', {channel, status: error.status});
   }
 }
 

@@ -1,19 +1,14 @@
-import express, {type Request, Router} from 'express';
+import {type Request, Router} from 'express';
 import {BOT_CHANNELS} from '../../../../core/integrations/types';
 import {HttpError} from '../../platform/http';
 import {defineJob} from '../../platform/jobs';
+import {getRawBody} from '../../platform/requestLimits';
 import type {BotAdapter, BotMessage, BotServices} from './types';
 
 /** The `ownerId` of a job for a sender, who may be paired with no owner. */
 export const NO_OWNER_ID = 'none';
 
 export const handleBotMessageJob = defineJob<BotMessage>('handleBotMessage');
-
-/** Cloud Functions has already parsed the body and set `rawBody`. This does both elsewhere. */
-const parseJsonBody = express.json({
-  limit: '3mb',
-  verify: (request, _response, rawBody) => Object.assign(request, {rawBody}),
-});
 
 export function createWebhookRoutes({
   bots,
@@ -38,9 +33,9 @@ export function createWebhookRoutes({
     response.type('text/plain').send(answer);
   });
 
-  routes.post('/webhooks/:channel', parseJsonBody, async (request, response) => {
+  routes.post('/webhooks/:channel', async (request, response) => {
     const bot = requireBot(request);
-    const {rawBody} = request as {rawBody?: Buffer};
+    const rawBody = getRawBody(request);
     if (!rawBody || !bot.isAuthentic(request, rawBody)) {
       throw new HttpError(401, 'unauthenticated', 'The secret or the signature is wrong.');
     }

@@ -1,4 +1,4 @@
-import express, {type Request, Router} from 'express';
+import {type Request, Router} from 'express';
 import Joi from 'joi';
 import {getExtensionUid} from '../../../../core/integrations/extensionIdentity';
 import {generateId} from '../../../../core/records/ids';
@@ -7,6 +7,7 @@ import {verifyBearerToken} from '../../platform/authentication';
 import type {PlatformServices} from '../../platform/featureModule';
 import {HttpError, validateInput} from '../../platform/http';
 import {readRecord, stageWrites} from '../../platform/records';
+import {getCallerAddress} from '../../platform/requestLimits';
 import {redeemPairingCode} from '../pairing/pairingCodes';
 import {captureSchema} from './captureSchema';
 import {saveCapture} from './saveCapture';
@@ -16,16 +17,11 @@ const pairingSchema = Joi.object<{code: string; browserName: string}>({
   browserName: Joi.valid('Chrome', 'Firefox').required(),
 });
 
-/** Google's front end appends the caller's address. Earlier entries are the caller's own text. */
-function getCallerAddress(request: Request): string {
-  return request.get('X-Forwarded-For')?.split(',').at(-1)?.trim() ?? request.ip ?? '';
-}
-
 export function createExtensionRoutes(
   services: Pick<PlatformServices, 'auth' | 'firestore' | 'getNow'>,
 ): Router {
   const {auth, firestore, getNow} = services;
-  const routes = Router().use('/extension', express.json({limit: '1mb'}));
+  const routes = Router();
 
   /** Reads the link on every request, so Unlink takes effect before the ID token expires. */
   async function authenticateExtension(request: Request): Promise<string> {

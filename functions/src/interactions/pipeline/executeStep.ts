@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import type {Interaction, PipelineErrorCode} from '../../../../core/interactions/types';
 import type {PlatformServices} from '../../platform/featureModule';
+import {redactError} from '../../platform/redactError';
 import type {InteractionKey} from '../interactionRefs';
 import {PipelineError} from './pipelineError';
 import {
@@ -71,7 +72,7 @@ async function handleStepError(
   logger.warn('Pipeline step failed.', {
     interactionId: key.interactionId,
     code,
-    cause: error.message,
+    cause: error instanceof PipelineError ? error.message : redactError(error).stack,
   });
   await jobQueue.enqueue(pipelineFinishedJob, key.ownerId, key);
 }
