@@ -18,7 +18,7 @@ async function startPhotoServer(status = 200) {
 test('a photo at an allowed origin is downloaded', async () => {
   const {url, contacts} = await startPhotoServer();
 
-  expect(await loadPhotos(contacts, [url])).toMatchObject([
+  expect(await loadPhotos(contacts, {photoOrigins: [url], ffmpegPath: 'ffmpeg'})).toMatchObject([
     {photoDataUri: 'data:image/jpeg;base64,/9j/4AAQ'},
   ]);
 });
@@ -26,7 +26,7 @@ test('a photo at an allowed origin is downloaded', async () => {
 test('a photo at any other origin is not requested', async () => {
   const {handleRequest, contacts} = await startPhotoServer();
 
-  await loadPhotos(contacts, []);
+  await loadPhotos(contacts, {photoOrigins: [], ffmpegPath: 'ffmpeg'});
 
   expect(handleRequest).not.toHaveBeenCalled();
 });
@@ -34,7 +34,7 @@ test('a photo at any other origin is not requested', async () => {
 test('a contact whose photo is missing is kept without it', async () => {
   const {url, contacts} = await startPhotoServer(404);
 
-  expect(await loadPhotos(contacts, [url])).toMatchObject([
+  expect(await loadPhotos(contacts, {photoOrigins: [url], ffmpegPath: 'ffmpeg'})).toMatchObject([
     {name: 'Maya Chen', photoDataUri: null, pendingPhotoUri: null},
   ]);
 });
@@ -45,7 +45,10 @@ test('a photo that is too large to store is scaled down', async () => {
   });
   const photoUri = `data:image/png;base64,${PNG.sync.write(image).toString('base64')}`;
 
-  const [{photoDataUri}] = await loadPhotos([buildImportedContact({photoUri})], []);
+  const [{photoDataUri}] = await loadPhotos([buildImportedContact({photoUri})], {
+    photoOrigins: [],
+    ffmpegPath: 'ffmpeg',
+  });
 
   expect([isValidPhoto(photoUri), isValidPhoto(photoDataUri ?? '')]).toEqual([false, true]);
 });

@@ -5,12 +5,16 @@ import {buildImageDataUri} from '../../../core/import/rawContacts';
 import type {ImportedContact} from '../../../core/import/types';
 import {SECOND_MS} from '../../../core/time/durations';
 import {providerHttpClient} from '../providers/tokenEndpoint';
+import {scalePhoto} from './scalePhoto';
 
 const CONCURRENCY = 16;
 const TIME_LIMIT_MS = 40 * SECOND_MS;
 const MAX_DOWNLOAD_BYTE_COUNT = 5_000_000;
-const MAX_MEGAPIXELS = 25;
-const PNG_DIMENSION_OFFSETS = {width: 16, height: 20};
+
+export interface PhotoServices {
+  photoOrigins: string[];
+  ffmpegPath: string;
+}
 
 async function downloadPhoto(
   url: string,
@@ -33,31 +37,15 @@ async function downloadPhoto(
   return status === 200 ? buildImageDataUri(data.toString('base64')) : null;
 }
 
-async function scalePhotoDown(dataUri: string): Promise<string | null> {
-  const bytes = Buffer.from(dataUri.slice(dataUri.indexOf(',') + 1), 'base64');
-  const {width, height} = PNG_DIMENSION_OFFSETS;
-  if (
-    dataUri.startsWith('data:image/png') &&
-    bytes.readUInt32BE(width) * bytes.readUInt32BE(height) > MAX_MEGAPIXELS * 1e6
-  ) {
-    return null;
-  }
-  // Few imports need it, so it does not slow every cold start.
-  const {Jimp} = await import('jimp');
-  const image = await Jimp.fromBuffer(bytes, {'image/jpeg': {maxResolutionInMP: MAX_MEGAPIXELS}});
-  return image.scaleToFit({w: PHOTO_SIZE, h: PHOTO_SIZE}).getBase64('image/jpeg', {quality: 80});
-}
-
 /**
  * Downloads the photos at `photoOrigins`, and scales down those too large to store. A contact whose
  * photo is elsewhere, unreadable or past the limits of time and size is imported without it.
  */
 export async function loadPhotos(
   contacts: ImportedContact[],
-  photoOrigins: string[],
+  {photoOrigins, ffmpegPath}: PhotoServices,
 ): Promise<ImportedContact[]> {
   const signal = AbortSignal.timeout(TIME_LIMIT_MS);
-  const deadline = Date.now() + TIME_LIMIT_MS;
   const dataUris = new Map<ImportedContact, string | null>();
   let totalLength = 0;
   let lastScaling: Promise<string | null> = Promise.resolve(null);
@@ -68,9 +56,7 @@ export async function loadPhotos(
       return dataUri;
     }
     // A decoded image takes up to 100 MB, so only one is decoded at a time.
-    lastScaling = lastScaling
-      .then(() => (Date.now() < deadline ? scalePhotoDown(dataUri) : null))
-      .catch(() => null);
+    lastScaling = lastScaling.then(() => scalePhoto(ffmpegPath, dataUri, signal)).catch(() => null);
     return lastScaling;
   }
 

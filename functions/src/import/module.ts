@@ -11,7 +11,7 @@ import {InvalidGrantError} from '../providers/errors';
 import {createProvidersModule} from '../providers/module';
 import type {ProviderServices} from '../providers/services';
 import {readAccountContacts} from './accounts/readAccountContacts';
-import {loadPhotos} from './loadPhotos';
+import {loadPhotos, type PhotoServices} from './loadPhotos';
 import {type ContactFile, parseContactFile} from './parseContactFile';
 import {getPageKey, paginatePreview, readVerifiedFile} from './previewPages';
 import {normalizeContactList} from './rawContactList';
@@ -38,8 +38,10 @@ const accountRequestSchema = Joi.object<AccountRequest>({
 const pageIndexSchema = Joi.number().integer().min(1).label('pageIndex');
 
 /** The routes only read. The phone writes the contacts that the owner selects. */
-export function createImportModule(services: PlatformServices & ProviderServices): FeatureModule {
-  const {fileStore, photoOrigins} = services;
+export function createImportModule(
+  services: PlatformServices & ProviderServices & PhotoServices,
+): FeatureModule {
+  const {fileStore} = services;
   const providersModule = createProvidersModule(services);
   const {ownerRoutes} = providersModule;
 
@@ -74,7 +76,7 @@ export function createImportModule(services: PlatformServices & ProviderServices
       const parsed = await parsing;
       return await paginatePreview(services, ownerId, {
         ...parsed,
-        contacts: await loadPhotos(parsed.contacts, photoOrigins),
+        contacts: await loadPhotos(parsed.contacts, services),
       });
     } catch (error) {
       if (error instanceof ImportRefusedError) {
