@@ -1,8 +1,11 @@
-import {cp, readdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {cp, mkdir, readdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {build} from 'esbuild';
 import {zipSync} from 'fflate';
+import {createTranslator} from '../core/i18n/createTranslator';
+import {LANGUAGES} from '../core/i18n/languages';
 import {type Browser, buildManifest} from './manifest';
+import {EXTENSION_STRINGS} from './src/popup/locales';
 
 export interface ExtensionBuild {
   browser: Browser;
@@ -23,6 +26,24 @@ async function zipDirectory(directory: string): Promise<Uint8Array> {
     }
   }
   return zipSync(files);
+}
+
+/** Writes the files from which the browser fills the manifest's `__MSG_…__` placeholders. */
+async function writeManifestMessages(outputDirectory: string): Promise<void> {
+  for (const language of LANGUAGES) {
+    const t = createTranslator(EXTENSION_STRINGS, {language});
+    // Chrome knows Portuguese only with a region.
+    const directory = path.join(
+      outputDirectory,
+      '_locales',
+      language === 'pt' ? 'pt_BR' : language,
+    );
+    await mkdir(directory, {recursive: true});
+    await writeFile(
+      path.join(directory, 'messages.json'),
+      JSON.stringify({description: {message: t('description')}}),
+    );
+  }
 }
 
 /** Writes the unpacked extension to `outputDirectory`, and its zip beside that directory. */
@@ -47,6 +68,7 @@ export async function buildExtension({
     define,
     logLevel: 'warning',
   });
+  await writeManifestMessages(outputDirectory);
   await cp('extension/static', outputDirectory, {recursive: true});
   await writeFile(
     path.join(outputDirectory, 'manifest.json'),

@@ -1,3 +1,4 @@
+import {DEFAULT_LANGUAGE} from '../core/i18n/languages';
 import {version} from '../package.json';
 
 export const BROWSERS = ['chrome', 'firefox'] as const;
@@ -24,7 +25,8 @@ export function buildManifest(browser: Browser): object {
   return {
     manifest_version: 3,
     name: 'Afterword',
-    description: 'Save the LinkedIn profile you are looking at to your Afterword contacts.',
+    description: '__MSG_description__',
+    default_locale: DEFAULT_LANGUAGE,
     version,
     icons: ICONS,
     action: {default_popup: 'popup.html', default_icon: ICONS},

@@ -2,6 +2,9 @@ import type {LocalReminder} from '../../core/notifications/localReminders';
 import type {NotificationContent} from '../../core/notifications/types';
 import type {Unsubscribe} from './systemServices';
 
+export const RECORDING_CHANNEL_ID = 'recording';
+export const RECORDING_ALERT_CHANNEL_ID = 'recording-alert';
+
 export type PressedNotification = Pick<NotificationContent, 'id' | 'link'>;
 
 /** The system's scheduler, which shows a reminder even while the app is closed. */
@@ -12,6 +15,8 @@ export interface ReminderScheduler {
   cancelPending(ids: string[]): Promise<void>;
   /** Cancels the pending reminders and removes those that are showing. */
   cancelAll(): Promise<void>;
+  /** Renames the Android channels that exist. A reminder's channel id is its `kind`. */
+  renameChannels(namesById: Record<string, string>): Promise<void>;
   /** Also reports the press that launched the app. */
   subscribeToPresses(listener: (notification: PressedNotification) => void): Unsubscribe;
 }

@@ -17,7 +17,8 @@ export interface AuthService {
   signIn(credentials: Credentials): Promise<void>;
   signUp(registration: Registration): Promise<void>;
   signInWithProvider(provider: SocialProvider, credential: SocialCredential): Promise<void>;
-  sendPasswordReset(email: string): Promise<void>;
+  /** The e-mail is written in the language of the BCP 47 tag `locale`. */
+  sendPasswordReset(email: string, locale: string): Promise<void>;
   listSignInMethods(): Promise<SignInMethod[]>;
   reauthenticateWithPassword(password: string): Promise<void>;
   reauthenticateWithProvider(provider: SocialProvider, credential: SocialCredential): Promise<void>;

@@ -17,6 +17,7 @@ import {
   type UserCredential,
 } from 'firebase/auth';
 import noop from 'lodash/noop';
+import {resolveLanguage} from '../../core/i18n/languages';
 import type {SocialCredential, SocialProvider} from '../device/systemServices';
 import type {AuthService, SignInMethod} from './backend';
 
@@ -83,7 +84,8 @@ export function createAuthService(auth: Auth): AuthService {
         signInWithCredential(auth, buildCredential(provider, credential)),
         credential.name,
       ),
-    async sendPasswordReset(email) {
+    async sendPasswordReset(email, locale) {
+      auth.languageCode = resolveLanguage(locale);
       try {
         await sendPasswordResetEmail(auth, email);
       } catch (error) {

@@ -17,10 +17,14 @@ export interface SessionManager {
   subscribe(listener: () => void): Unsubscribe;
 }
 
-/** Keeps one session open for the account that is signed in. */
+/**
+ * Keeps one session open for the account that is signed in. The state stays `loading` until
+ * `languageLoaded` resolves, so that no screen shows in another language first.
+ */
 export function startSessionManager(
   storage: KeyValueStorage,
   auth: AuthService,
+  languageLoaded: Promise<void>,
   openSession: (account: Account) => Promise<Session>,
 ): SessionManager {
   const listeners = new Set<() => void>();
@@ -33,6 +37,7 @@ export function startSessionManager(
   }
 
   async function switchAccount(account: Account | null): Promise<void> {
+    await languageLoaded;
     const session = state.status === 'signedIn' ? state.session : null;
     if (session && session.services.account.id === account?.id) {
       return;

@@ -7,14 +7,14 @@ import {buildAppLink} from '../navigation/links';
 import type {LocalReminder} from '../notifications/localReminders';
 import {getNotificationId} from '../notifications/notificationId';
 import {getBriefingTime, getFollowUpTime, isMeeting} from './events';
-import en from './locales/en.json';
+import {CALENDAR_STRINGS} from './locales';
 import type {CalendarEvent} from './types';
 
 /** iOS keeps at most 64 scheduled notifications. */
 const MAX_SCHEDULED_MEETING_COUNT = 32;
 const SUMMARY_LINE_KINDS = ['ownerTask', 'contactTask', 'lastInteraction'] as const;
 
-const getTranslator = memoize((language: string) => createTranslator({en}, {language}));
+const getTranslator = memoize((language: string) => createTranslator(CALENDAR_STRINGS, {language}));
 
 export function buildBriefingReminder(event: CalendarEvent, user: User): LocalReminder {
   const t = getTranslator(user.language);

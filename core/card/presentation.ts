@@ -1,14 +1,12 @@
 import compact from 'lodash/compact';
 import {formatPhone} from '../contacts/phones';
 import {createTranslator, type Translator} from '../i18n/createTranslator';
-import en from './locales/en.json';
+import {CARD_STRINGS} from './locales';
 import type {CardFields} from './types';
-
-export const CARD_RESOURCES = {en};
 
 const ALLOWED_LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)[^\s\p{Cc}]+$/iu;
 
-export type CardTranslator = Translator<typeof en>;
+export type CardTranslator = Translator<typeof CARD_STRINGS.en>;
 
 /** One row of a card, on the public page and in the app's preview. */
 export interface CardEntry {
@@ -18,7 +16,7 @@ export interface CardEntry {
 }
 
 export function createCardTranslator(language: string): CardTranslator {
-  return createTranslator(CARD_RESOURCES, {language});
+  return createTranslator(CARD_STRINGS, {language});
 }
 
 export function isAllowedLink(link: string): boolean {

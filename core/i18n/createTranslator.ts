@@ -1,7 +1,6 @@
 import {createInstance} from 'i18next';
 import mapValues from 'lodash/mapValues';
-
-export const DEFAULT_LANGUAGE = 'en';
+import {DEFAULT_LANGUAGE, type Language} from './languages';
 
 /** The dotted paths of the strings in `Strings`, without i18next's plural and context suffixes. */
 export type TranslationKey<Strings> = {
@@ -18,10 +17,10 @@ export type Translator<Strings> = (
 
 /**
  * Translates text that is built outside the app's screens, such as notifications and e-mails.
- * `resources` holds one feature's strings by language code, as in `{en}`.
+ * `resources` holds one feature's strings by language code.
  */
 export function createTranslator<Strings extends object>(
-  resources: {en: Strings} & Record<string, object>,
+  resources: {en: Strings} & Record<Language, object>,
   user?: {language?: string},
 ): Translator<Strings> {
   const i18n = createInstance();

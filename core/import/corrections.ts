@@ -24,6 +24,7 @@ export function applyCorrections(
   contact: ImportedContact,
   corrections: ValidationError[],
   region: string,
+  language?: string,
 ): ImportedContact {
   const listValues = (field: ValidationError['field']): string[] =>
     corrections.filter(correction => correction.field === field).map(({value}) => value);
@@ -39,5 +40,5 @@ export function applyCorrections(
     importantDates: contact.importantDates,
     photoUri: contact.photoDataUri ?? contact.pendingPhotoUri,
   });
-  return normalizeContact(raw, contact.rowNumber - 1, region) ?? contact;
+  return normalizeContact(raw, contact.rowNumber - 1, region, language) ?? contact;
 }

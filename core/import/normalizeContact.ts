@@ -5,10 +5,17 @@ import {CONTACT_LIMITS} from '../contacts/limits';
 import {isValidPhoto} from '../contacts/photos';
 import {getTagKey, normalizeTag} from '../contacts/tags';
 import type {ImportantDateFields} from '../contacts/types';
-import labels from './locales/en.json';
+import {DEFAULT_LANGUAGE, resolveLanguage} from '../i18n/languages';
+import {IMPORT_STRINGS} from './locales';
 import {parseEmails, parsePhones, parseWebUrl} from './parseValues';
 import {joinParts} from './rawContacts';
-import type {ImportedContact, LabeledValue, RawContact, ValidationError} from './types';
+import type {
+  DetailLabel,
+  ImportedContact,
+  LabeledValue,
+  RawContact,
+  ValidationError,
+} from './types';
 
 /** Earlier years stand for "no year": Apple writes 1604, and others 0 or 1. */
 const MIN_YEAR = 1800;
@@ -32,7 +39,7 @@ function cleanValues(values: string[]): string[] {
   return uniq(values.map(cleanText)).filter(value => value && !PLACEHOLDER.test(value));
 }
 
-function normalizeLine(text: string, label: string, {details}: Remainder): string {
+function normalizeLine(text: string, label: DetailLabel, {details}: Remainder): string {
   const line = cleanText(text).replace(/[\t\n\u00a0]+/g, ' ');
   if (line.length <= CONTACT_LIMITS.textLength) {
     return line;
@@ -44,7 +51,7 @@ function normalizeLine(text: string, label: string, {details}: Remainder): strin
 function limitCount(
   values: string[],
   maxCount: number,
-  label: string,
+  label: DetailLabel,
   {details}: Remainder,
 ): string[] {
   values.slice(maxCount).forEach(value => details.push({label, value}));
@@ -62,7 +69,7 @@ function normalizeEmails(values: string[], remainder: Remainder): string[] {
   return limitCount(
     uniqBy(emails, email => email.toLowerCase()),
     CONTACT_LIMITS.emailCount,
-    labels.email,
+    {key: 'email'},
     remainder,
   );
 }
@@ -71,18 +78,18 @@ function normalizePhones(values: string[], region: string, remainder: Remainder)
   const phones = limitCount(
     cleanValues(values),
     CONTACT_LIMITS.phoneCount,
-    labels.phone,
+    {key: 'phone'},
     remainder,
   ).flatMap(value => {
     const parsedPhones = parsePhones(value, region);
     if (!parsedPhones) {
       remainder.validationErrors.push({field: 'phone', value});
     } else if (parsedPhones.hasRemainder) {
-      remainder.details.push({label: labels.phone, value});
+      remainder.details.push({label: {key: 'phone'}, value});
     }
     return parsedPhones?.numbers ?? [];
   });
-  return limitCount(uniq(phones), CONTACT_LIMITS.phoneCount, labels.phone, remainder);
+  return limitCount(uniq(phones), CONTACT_LIMITS.phoneCount, {key: 'phone'}, remainder);
 }
 
 function selectProfileUrl(values: string[], {details}: Remainder): string | null {
@@ -91,7 +98,7 @@ function selectProfileUrl(values: string[], {details}: Remainder): string | null
     links.find(({url}) => /linkedin\.com\//i.test(url ?? '')) ?? links.find(({url}) => url);
   links
     .filter(link => link !== profileLink)
-    .forEach(({value}) => details.push({label: labels.website, value}));
+    .forEach(({value}) => details.push({label: {key: 'website'}, value}));
   return profileLink?.url ?? null;
 }
 
@@ -100,18 +107,27 @@ function normalizeTags(values: string[], remainder: Remainder): string[] {
   const tags = cleanValues(values)
     .map(value => cleanText(normalizeTag(value.replace(/^\* /, ''))))
     .filter(tag => !SYSTEM_GROUP.test(tag));
-  return limitCount(uniqBy(tags, getTagKey), CONTACT_LIMITS.tagCount, labels.tag, remainder);
+  return limitCount(uniqBy(tags, getTagKey), CONTACT_LIMITS.tagCount, {key: 'tag'}, remainder);
 }
 
 export function getDateKey({kind, label, month, day}: ImportantDateFields): string {
   return [kind, label, month, day].join('/');
 }
 
-function normalizeDates(dates: ImportantDateFields[], {details}: Remainder): ImportantDateFields[] {
+function formatLabel(label: DetailLabel, language: string): string {
+  return typeof label === 'string' ? label : IMPORT_STRINGS[resolveLanguage(language)][label.key];
+}
+
+function normalizeDates(
+  dates: ImportantDateFields[],
+  {details}: Remainder,
+  language: string,
+): ImportantDateFields[] {
   return uniqBy(dates, getDateKey).flatMap(({kind, label, month, day, year}) => {
+    const defaultLabel = kind === 'custom' ? formatLabel({key: kind}, language) : null;
     const date = {
       kind,
-      label: label && cleanText(label.slice(0, CONTACT_LIMITS.dateLabelLength)),
+      label: label ? cleanText(label.slice(0, CONTACT_LIMITS.dateLabelLength)) : defaultLabel,
       month,
       day,
       year: year && year >= MIN_YEAR ? year : null,
@@ -120,16 +136,17 @@ function normalizeDates(dates: ImportantDateFields[], {details}: Remainder): Imp
       return date;
     }
     details.push({
-      label: label ?? labels[kind],
+      label: label ?? {key: kind},
       value: [date.year, month, day].filter(Boolean).join('-'),
     });
     return [];
   });
 }
 
-export function formatDetails(details: LabeledValue[]): string {
+export function formatDetails(details: LabeledValue[], language: string): string {
   const lines = details.map(
-    ({label, value}) => cleanText(value) && cleanText(joinParts([label, value], ': ')),
+    ({label, value}) =>
+      cleanText(value) && cleanText(joinParts([formatLabel(label, language), value], ': ')),
   );
   return joinParts(uniq(lines), '\n');
 }
@@ -139,20 +156,24 @@ export function normalizeContact(
   raw: RawContact,
   index: number,
   region: string,
+  language: string = DEFAULT_LANGUAGE,
 ): ImportedContact | null {
   const remainder: Remainder = {details: [...raw.details], validationErrors: []};
   const {details, validationErrors} = remainder;
   const fields = {
-    name: normalizeLine(raw.name, labels.name, remainder),
+    name: normalizeLine(raw.name, {key: 'name'}, remainder),
     phones: normalizePhones(raw.phones, region, remainder),
     emails: normalizeEmails(raw.emails, remainder),
-    company: normalizeLine(raw.company, labels.company, remainder) || null,
-    title: normalizeLine(raw.title, labels.title, remainder) || null,
+    company: normalizeLine(raw.company, {key: 'company'}, remainder) || null,
+    title: normalizeLine(raw.title, {key: 'title'}, remainder) || null,
     profileUrl: selectProfileUrl(raw.urls, remainder),
     tags: normalizeTags(raw.tags, remainder),
-    importantDates: normalizeDates(raw.importantDates, remainder),
+    importantDates: normalizeDates(raw.importantDates, remainder, language),
   };
-  const notes = joinParts([...uniq(raw.notes.map(cleanText)), formatDetails(details)], '\n\n');
+  const notes = joinParts(
+    [...uniq(raw.notes.map(cleanText)), formatDetails(details, language)],
+    '\n\n',
+  );
 
   if (!(fields.name || fields.company || fields.emails[0] || fields.phones[0])) {
     if (!(

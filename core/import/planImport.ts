@@ -6,8 +6,8 @@ import {appendNotes, buildMergeFieldWrites} from '../contacts/mergeFields';
 import {getDisplayName} from '../contacts/names';
 import {getTagKey} from '../contacts/tags';
 import type {Contact} from '../contacts/types';
+import {DEFAULT_LANGUAGE} from '../i18n/languages';
 import {applyWrites} from '../records/applyWrites';
-import labels from './locales/en.json';
 import {haveConflictingNames, type MergeTarget, type RowDuplicate} from './matchRows';
 import {formatDetails, getDateKey} from './normalizeContact';
 import {getStorableFields, type StorableFields} from './storableFields';
@@ -59,10 +59,14 @@ export function isImportable({validationErrors}: ImportedContact): boolean {
   return validationErrors.every(({field}) => field !== 'name');
 }
 
-function combineFields(first: StorableFields, second: StorableFields): StorableFields {
+function combineFields(
+  first: StorableFields,
+  second: StorableFields,
+  language: string,
+): StorableFields {
   const contact = createContact({...pick(first, CONTACT_FIELDS), ownerId: '', createdAt: 0});
   const otherName = haveConflictingNames(first, second)
-    ? formatDetails([{label: labels.name, value: second.name}])
+    ? formatDetails([{label: {key: 'name'}, value: second.name}], language)
     : '';
   const writes = buildMergeFieldWrites(contact, {
     ...pick(second, CONTACT_FIELDS),
@@ -77,7 +81,11 @@ function combineFields(first: StorableFields, second: StorableFields): StorableF
 }
 
 /** Groups rows by the contact that they end up in. Tags take the spelling of `existingTags`. */
-export function createImportPlanner(addedTags: string[], existingTags: string[]): ImportPlanner {
+export function createImportPlanner(
+  addedTags: string[],
+  existingTags: string[],
+  language: string = DEFAULT_LANGUAGE,
+): ImportPlanner {
   const entries = new Map<MergeTarget, ImportEntry>();
   const tagsByKey = new Map(existingTags.map(tag => [getTagKey(tag), tag]));
 
@@ -93,13 +101,20 @@ export function createImportPlanner(addedTags: string[], existingTags: string[])
         return;
       }
       const tags = [...new Set([...addedTags, ...contact.tags].map(resolveTag))];
-      const fields = {...getStorableFields(contact), tags: tags.slice(0, CONTACT_LIMITS.tagCount)};
+      const fields = {
+        ...getStorableFields(contact, language),
+        tags: tags.slice(0, CONTACT_LIMITS.tagCount),
+      };
       const target = action === 'merge' && duplicate ? duplicate.target : index;
       const entry = entries.get(target);
       entries.set(
         target,
         entry
-          ? {...entry, rowCount: entry.rowCount + 1, fields: combineFields(entry.fields, fields)}
+          ? {
+              ...entry,
+              rowCount: entry.rowCount + 1,
+              fields: combineFields(entry.fields, fields, language),
+            }
           : {
               rowIndex: index,
               rowCount: 1,

@@ -1,6 +1,5 @@
 import type {ImportantDateFields} from '../contacts/types';
-import labels from './locales/en.json';
-import type {RawContact} from './types';
+import type {DetailLabel, RawContact} from './types';
 
 type OptionalText = string | null | undefined;
 
@@ -31,7 +30,7 @@ export function joinParts(parts: OptionalText[], separator: string = ' '): strin
     .join(separator);
 }
 
-export function addDetail(contact: RawContact, label: string, value: OptionalText): void {
+export function addDetail(contact: RawContact, label: DetailLabel, value: OptionalText): void {
   if (value) {
     contact.details.push({label, value});
   }
@@ -40,7 +39,7 @@ export function addDetail(contact: RawContact, label: string, value: OptionalTex
 /** A contact's phones have no labels, so a fax number goes to the notes, where it keeps its label. */
 export function addPhone(contact: RawContact, label: OptionalText, value: string): void {
   if (/fax/i.test(label ?? '')) {
-    addDetail(contact, labels.fax, value);
+    addDetail(contact, {key: 'fax'}, value);
   } else {
     contact.phones.push(value);
   }
@@ -55,7 +54,7 @@ export function addSingleValue(
   const text = value?.trim() ?? '';
   contact[field] ||= text;
   if (contact[field] !== text) {
-    addDetail(contact, labels[field], text);
+    addDetail(contact, {key: field}, text);
   }
 }
 
@@ -63,7 +62,7 @@ export function getDateKind(label: string): Pick<ImportantDateFields, 'kind' | '
   const kind = label.toLowerCase();
   return kind === 'birthday' || kind === 'anniversary'
     ? {kind, label: null}
-    : {kind: 'custom', label: label || labels.custom};
+    : {kind: 'custom', label: label || null};
 }
 
 /** Takes the type from the content, because sources omit or misstate it. Null if it is no image. */

@@ -2,6 +2,7 @@ import type {Contact, ImportantDateFields} from '../contacts/types';
 import type {Provider} from '../providers/types';
 import type {TableLayout} from './columns';
 import type {ImportRefusal} from './limits';
+import type {IMPORT_STRINGS} from './locales';
 
 export type ImportSource =
   'vcard' | 'csv' | 'linkedin' | 'telegram' | 'whatsapp' | 'device' | Provider;
@@ -22,9 +23,12 @@ export interface ContactImport {
   createdAt: number;
 }
 
+/** The source's own text, or the key of a label that is written in the owner's language. */
+export type DetailLabel = string | {key: keyof typeof IMPORT_STRINGS.en};
+
 /** A value that a contact has no field for. It becomes a line of the notes. */
 export interface LabeledValue {
-  label: string;
+  label: DetailLabel;
   value: string;
 }
 

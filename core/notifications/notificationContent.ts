@@ -8,7 +8,7 @@ import {formatUserDate} from '../i18n/formatUserDate';
 import type {Interaction} from '../interactions/types';
 import {buildAppLink} from '../navigation/links';
 import type {Task} from '../tasks/types';
-import en from './locales/en.json';
+import {NOTIFICATION_STRINGS} from './locales';
 import {getNotificationId} from './notificationId';
 import type {NotificationContent} from './types';
 
@@ -16,7 +16,9 @@ import type {NotificationContent} from './types';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
-const getTranslator = memoize((language: string) => createTranslator({en}, {language}));
+const getTranslator = memoize((language: string) =>
+  createTranslator(NOTIFICATION_STRINGS, {language}),
+);
 
 function joinDetails(...details: (string | false | null | undefined)[]): string {
   return compact(details).join(' · ');

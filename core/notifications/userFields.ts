@@ -1,6 +1,6 @@
 import {addDays} from 'date-fns/addDays';
 import {set} from 'date-fns/set';
-import {DEFAULT_LANGUAGE} from '../i18n/createTranslator';
+import {DEFAULT_LANGUAGE} from '../i18n/languages';
 import {buildUpdateWrite, type Write} from '../records/writes';
 import {fromWallClock, isValidTimeZone, toWallClock} from '../time/zones';
 import {

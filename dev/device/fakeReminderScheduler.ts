@@ -4,6 +4,7 @@ import type {LocalReminder} from '../../core/notifications/localReminders';
 
 /** Holds the pending reminders in memory. */
 export class FakeReminderScheduler implements ReminderScheduler {
+  channelNames: Record<string, string> = {};
   private readonly reminders = new Map<string, LocalReminder>();
   private readonly listeners = new Set<(notification: PressedNotification) => void>();
 
@@ -21,6 +22,10 @@ export class FakeReminderScheduler implements ReminderScheduler {
 
   async cancelAll(): Promise<void> {
     this.reminders.clear();
+  }
+
+  async renameChannels(namesById: Record<string, string>): Promise<void> {
+    this.channelNames = namesById;
   }
 
   subscribeToPresses(listener: (notification: PressedNotification) => void): Unsubscribe {

@@ -63,7 +63,7 @@ test('the password reset uses the email from the sign-in form', async () => {
 
   await pressButton('Send reset link');
 
-  expect(backend.auth.sendPasswordReset).toHaveBeenCalledWith('alex@example.com');
+  expect(backend.auth.sendPasswordReset).toHaveBeenCalledWith('alex@example.com', 'en-GB');
 });
 
 test('sign-up shows the error of a short password', async () => {

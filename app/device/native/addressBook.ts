@@ -3,7 +3,6 @@ import Contacts, {type Contact} from 'react-native-contacts';
 import RNFS from 'react-native-fs';
 import {check, type PermissionStatus, PERMISSIONS, request} from 'react-native-permissions';
 import {isValidPhoto} from '../../../core/contacts/photos';
-import labels from '../../../core/import/locales/en.json';
 import {
   addDetail,
   addPhone,
@@ -33,12 +32,16 @@ function convertContact(source: Partial<Contact>): RawContact {
     photoUri: source.thumbnailPath ? source.thumbnailPath.replace(/^\//, 'file:///') : null,
   });
   source.phoneNumbers?.forEach(({label, number}) => addPhone(contact, label, number));
-  addDetail(contact, labels.department, source.department);
+  addDetail(contact, {key: 'department'}, source.department);
   source.postalAddresses?.forEach(({street, city, region, postCode, country}) =>
-    addDetail(contact, labels.address, joinParts([street, city, region, postCode, country], ', ')),
+    addDetail(
+      contact,
+      {key: 'address'},
+      joinParts([street, city, region, postCode, country], ', '),
+    ),
   );
   source.imAddresses?.forEach(({service, username}) =>
-    addDetail(contact, service || labels.messenger, username),
+    addDetail(contact, service || {key: 'messenger'}, username),
   );
   if (source.birthday) {
     // Both platforms count months from 1.

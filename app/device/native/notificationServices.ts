@@ -50,6 +50,14 @@ async function scheduleReminder(reminder: LocalReminder, channelName: string): P
   );
 }
 
+async function renameChannels(namesById: Record<string, string>): Promise<void> {
+  // Creating a channel again changes its name and keeps the owner's settings for it.
+  const channels = await notifee.getChannels();
+  await notifee.createChannels(
+    channels.map(({id, name, importance}) => ({id, name: namesById[id] ?? name, importance})),
+  );
+}
+
 /** Listens from start-up, and holds a press until the signed-in screens subscribe. */
 function startPressListener(): ReminderScheduler['subscribeToPresses'] {
   let currentListener: ((notification: PressedNotification) => void) | null = null;
@@ -98,6 +106,7 @@ export function createNotificationServices(): NotificationDeviceServices {
         await Promise.all(ids.map(id => notifee.cancelTriggerNotification(id)));
       },
       cancelAll: () => notifee.cancelAllNotifications(),
+      renameChannels,
       subscribeToPresses: startPressListener(),
     },
   };

@@ -6,6 +6,7 @@ import notifee, {
 import noop from 'lodash/noop';
 import {Platform} from 'react-native';
 import type {RecordingNotifier} from '../audioServices';
+import {RECORDING_ALERT_CHANNEL_ID, RECORDING_CHANNEL_ID} from '../notificationServices';
 
 const ONGOING_ID = 'recording';
 const ALERT_ID = 'recording-alert';
@@ -27,7 +28,7 @@ export function createRecordingNotifier(): RecordingNotifier {
         return;
       }
       const channelId = await notifee.createChannel({
-        id: ONGOING_ID,
+        id: RECORDING_CHANNEL_ID,
         name: text.title,
         importance: AndroidImportance.LOW,
       });
@@ -46,7 +47,7 @@ export function createRecordingNotifier(): RecordingNotifier {
     hideOngoing: () => notifee.stopForegroundService(),
     async showAlert(text) {
       const channelId = await notifee.createChannel({
-        id: ALERT_ID,
+        id: RECORDING_ALERT_CHANNEL_ID,
         name: text.title,
         importance: AndroidImportance.HIGH,
       });

@@ -23,6 +23,12 @@ export type ImportRequest =
   | {kind: 'account'; connectionId: string}
   | {kind: 'device'};
 
+/** The owner's settings that affect how contacts are read. */
+interface ReadOptions {
+  defaultCountry: string;
+  language?: string;
+}
+
 type SourceContent = ParsedContacts & {contentId: string};
 
 export interface ImportPreview extends Omit<SourceContent, 'contacts'> {
@@ -64,11 +70,16 @@ async function uploadContactFile(
 }
 
 /** The address book is read on the phone, so only the selected contacts ever leave it. */
-async function readAddressBook({device}: SessionServices, region: string): Promise<SourceContent> {
+async function readAddressBook(
+  {device}: SessionServices,
+  {defaultCountry, language}: ReadOptions,
+): Promise<SourceContent> {
   const rawContacts = await device.addressBook.readContacts();
   assertContactCount(rawContacts.length);
   const contacts = compact(
-    await mapInTimeSlices(rawContacts, (raw, index) => normalizeContact(raw, index, region)),
+    await mapInTimeSlices(rawContacts, (raw, index) =>
+      normalizeContact(raw, index, defaultCountry, language),
+    ),
   );
   if (contacts.length === 0) {
     throw new ImportRefusedError('no_contacts');
@@ -84,11 +95,11 @@ async function readAddressBook({device}: SessionServices, region: string): Promi
 async function readSource(
   services: SessionServices,
   request: ImportRequest,
-  defaultCountry: string,
+  options: ReadOptions,
   onProgress: ProgressListener,
 ): Promise<SourceContent> {
   if (request.kind === 'device') {
-    return readAddressBook(services, defaultCountry);
+    return readAddressBook(services, options);
   }
   const body =
     request.kind === 'file'
@@ -101,7 +112,7 @@ async function readSource(
   const response = await services.api.request<PreviewResponse>(
     'POST',
     `/import-previews/${request.kind}`,
-    {...body, defaultCountry},
+    {...body, ...options},
   );
   return downloadPages(services.api, response, onProgress);
 }
@@ -130,8 +141,9 @@ export function loadImportPreview(
   onProgress: ProgressListener,
 ): AppThunk<Promise<ImportPreview>> {
   return async (dispatch, getState, services) => {
-    const region = selectUser(getState())?.phoneRegion ?? '';
-    const {contacts, ...content} = await readSource(services, request, region, onProgress);
+    const user = selectUser(getState());
+    const options = {defaultCountry: user?.phoneRegion ?? '', language: user?.language};
+    const {contacts, ...content} = await readSource(services, request, options, onProgress);
     onProgress(1);
     return {...content, rows: await dispatch(matchImportedContacts(contacts))};
   };

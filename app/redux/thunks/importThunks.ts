@@ -20,7 +20,12 @@ import {buildUpdateWrite} from '../../../core/records/writes';
 import type {AddressBook} from '../../device/importServices';
 import type {PersistedCache, Table} from '../../sync/persistedCache';
 import {mapInTimeSlices} from '../../utils/mapInTimeSlices';
-import {selectRecord, selectRecords, selectRejectedWrites} from '../selectors/recordSelectors';
+import {
+  selectRecord,
+  selectRecords,
+  selectRejectedWrites,
+  selectUser,
+} from '../selectors/recordSelectors';
 import type {AppThunk} from '../store';
 import type {ImportPreview} from './importPreviewThunks';
 import {saveWrites} from './writeThunks';
@@ -50,6 +55,7 @@ export function startImport(
     const planner = createImportPlanner(
       tags,
       countTags(Object.values(contacts)).map(({tag}) => tag),
+      selectUser(getState())?.language,
     );
     await mapInTimeSlices(rows, row => planner.addRow(row, getAction(row)));
     const entries = planner.listEntries();

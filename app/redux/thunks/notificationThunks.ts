@@ -1,10 +1,12 @@
 import differenceBy from 'lodash/differenceBy';
 import differenceWith from 'lodash/differenceWith';
 import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
 import noop from 'lodash/noop';
 import {planLocalReminders} from '../../../core/notifications/planLocalReminders';
 import {buildUpdateWrite} from '../../../core/records/writes';
 import {SECOND_MS} from '../../../core/time/durations';
+import {RECORDING_ALERT_CHANNEL_ID, RECORDING_CHANNEL_ID} from '../../device/notificationServices';
 import {createSerialExecutor} from '../../utils/serialExecutor';
 import {selectRecords, selectUser} from '../selectors/recordSelectors';
 import {preferencesChanged} from '../slices/preferencesSlice';
@@ -29,6 +31,16 @@ export function saveNotificationLanguage(language: string): AppThunk {
       .filter(user => user.language !== language)
       .map(({id}) => buildUpdateWrite('users', id, {language})),
   );
+}
+
+/** Names Android's notification channels in the interface's language. */
+export function renameNotificationChannels(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {device, messages: {t}}) =>
+    device.reminderScheduler.renameChannels({
+      ...mapValues(t('notifications.kinds', {returnObjects: true}), 'title'),
+      [RECORDING_CHANNEL_ID]: t('recording.ongoing.title'),
+      [RECORDING_ALERT_CHANNEL_ID]: t('recording.interruption.title'),
+    });
 }
 
 /** Makes the phone's pending reminders match the records. */

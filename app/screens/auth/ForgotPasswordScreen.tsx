@@ -18,7 +18,7 @@ export function ForgotPasswordScreen({
   navigation,
   route,
 }: AuthScreenProps<'ForgotPassword'>): ReactElement {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const {auth} = useRuntime();
   const request = useAuthRequest();
   const [recipient, setRecipient] = useState<string | null>(null);
@@ -28,7 +28,7 @@ export function ForgotPasswordScreen({
   });
   const submitForm = handleSubmit(({email}) =>
     request.runRequest('reset', async () => {
-      await auth.sendPasswordReset(email);
+      await auth.sendPasswordReset(email, i18n.language);
       setRecipient(email);
     }),
   );

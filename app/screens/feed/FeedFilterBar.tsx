@@ -34,7 +34,9 @@ export function FeedFilterBar({value, onChange}: FeedFilterBarProps): ReactEleme
             key={filter}
             label={joinLabels(
               t(`feed.filters.${filter}`),
-              filter === 'unreviewed' && unreviewedCount > 0 && String(unreviewedCount),
+              filter === 'unreviewed' &&
+                unreviewedCount > 0 &&
+                t('common.number', {value: unreviewedCount}),
             )}
             isSelected={filter === value}
             onPress={() => onChange(filter)}

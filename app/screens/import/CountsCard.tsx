@@ -28,7 +28,7 @@ export function CountsCard({counts}: CountsCardProps): ReactElement {
               isTabular
               numberOfLines={1}
               adjustsFontSizeToFit>
-              {t('import.number', {value: count})}
+              {t('common.number', {value: count})}
             </AppText>
             <AppText variant="caption" color="secondary" isCentered>
               {label}

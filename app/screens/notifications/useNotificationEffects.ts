@@ -10,6 +10,7 @@ import {selectRecords} from '../../redux/selectors/recordSelectors';
 import {selectIsOnline} from '../../redux/slices/environmentSlice';
 import {
   registerPushToken,
+  renameNotificationChannels,
   saveNotificationLanguage,
   syncLocalReminders,
 } from '../../redux/thunks/notificationThunks';
@@ -55,7 +56,11 @@ export function useNotificationEffects(): void {
     () => reminderScheduler.subscribeToPresses(openNotification),
     [openNotification, reminderScheduler],
   );
-  useEffect(() => dispatch(saveNotificationLanguage(language)), [dispatch, language]);
+  useEffect(() => {
+    // Local reminders are written in `user.language`, so this write also reschedules them.
+    dispatch(saveNotificationLanguage(language));
+    dispatch(renameNotificationChannels()).catch(noop);
+  }, [dispatch, language]);
   useForegroundEffect(
     useCallback(() => {
       if (isOnline) {

@@ -90,7 +90,9 @@ export const SearchResultsView = memo(
       const hitCount = listHits(group).length;
       return joinLabels(
         t(`search.groups.${group}`),
-        results[group]?.nextCursor ? t('search.partialCount', {hitCount}) : String(hitCount),
+        results[group]?.nextCursor
+          ? t('search.partialCount', {hitCount})
+          : t('common.number', {value: hitCount}),
       );
     }
 

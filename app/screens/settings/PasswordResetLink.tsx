@@ -8,11 +8,11 @@ import type {AuthRequest} from '../auth/useAuthRequest';
 
 /** For a signed-in owner who is asked for a forgotten password. */
 export function PasswordResetLink({request}: {request: AuthRequest}): ReactElement {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const {auth, account} = useSession();
 
   async function sendResetLink(): Promise<void> {
-    await auth.sendPasswordReset(account.email);
+    await auth.sendPasswordReset(account.email, i18n.language);
     showToast({text: t('settings.password.resetSent', {email: account.email})});
   }
 

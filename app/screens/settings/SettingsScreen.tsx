@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {LANGUAGE_NAMES, resolveLanguage} from '../../../core/i18n/languages';
 import {RowGroup} from '../../components/Card';
 import {StackHeader} from '../../components/Header';
 import {ListRow} from '../../components/ListRow';
@@ -16,7 +17,7 @@ import {SignOutRow} from './SignOutRow';
 import {useSignInMethods} from './useSignInMethods';
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElement {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const {name, email, timezone, isTimezoneAutomatic, phoneRegion} = useUser();
   const hasPassword = useSignInMethods().includes('password');
   return (
@@ -52,6 +53,12 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
 
         <SectionHeader title={t('settings.region')} />
         <RowGroup>
+          <ListRow
+            icon="globe"
+            title={t('settings.appLanguage.title')}
+            subtitle={LANGUAGE_NAMES[resolveLanguage(i18n.language)]}
+            onPress={() => navigation.navigate('AppLanguage')}
+          />
           <ListRow
             icon="time"
             title={t('settings.timezone.title')}

@@ -1,6 +1,7 @@
 import type {ScreenDefinitions} from '../../navigation/screenDefinitions';
 import {AboutScreen} from './AboutScreen';
 import {AccountDeletionScreen} from './AccountDeletionScreen';
+import {AppLanguageScreen} from './AppLanguageScreen';
 import {ExportScreen} from './ExportScreen';
 import {type LegalDocument, LegalScreen} from './LegalScreen';
 import {PasswordScreen} from './PasswordScreen';
@@ -14,6 +15,7 @@ export type SettingsParamList = {
   Settings: undefined;
   Profile: undefined;
   SpokenLanguages: undefined;
+  AppLanguage: undefined;
   Timezone: undefined;
   PhoneRegion: undefined;
   Export: undefined;
@@ -27,6 +29,7 @@ export const settingsScreens: ScreenDefinitions<SettingsParamList> = {
   Settings: {component: SettingsScreen, linkPath: 'settings'},
   Profile: {component: ProfileScreen, isModal: true},
   SpokenLanguages: {component: SpokenLanguagesScreen},
+  AppLanguage: {component: AppLanguageScreen, linkPath: 'settings/language'},
   Timezone: {component: TimezoneScreen},
   PhoneRegion: {component: PhoneRegionScreen},
   Export: {component: ExportScreen},

@@ -4,9 +4,9 @@ import type {CaptureResult, ProfileCapture} from '../../../core/integrations/typ
 import type {CaptureFailure} from '../messages';
 import {createElement, createIcon, createIntroduction, type IconName} from './elements';
 import {t} from './i18n';
-import en from './locales/en.json';
+import {EXTENSION_STRINGS} from './locales';
 
-const DIMENSION_NAMES = Object.keys(en.dimensions) as (keyof ProfileDimensions)[];
+const DIMENSION_NAMES = Object.keys(EXTENSION_STRINGS.en.dimensions) as (keyof ProfileDimensions)[];
 
 const FAILURE_ICONS: Record<CaptureFailure, IconName> = {
   notProfile: 'person-add',

@@ -1,13 +1,5 @@
-import {createInstance} from 'i18next';
-import en from './locales/en.json';
+import {createTranslator} from '../../../core/i18n/createTranslator';
+import {EXTENSION_STRINGS} from './locales';
 
-const i18n = createInstance();
-i18n.init({
-  lng: navigator.language,
-  fallbackLng: 'en',
-  resources: {en: {translation: en}},
-  // The views insert text nodes, never markup.
-  interpolation: {escapeValue: false},
-});
-
-export const {t} = i18n;
+// The views insert text nodes, never markup.
+export const t = createTranslator(EXTENSION_STRINGS, {language: navigator.language});

@@ -1,4 +1,5 @@
 import {type ColorName, GRADIENTS, PALETTES, RADII, SPACING} from '../../../core/design/tokens';
+import {resolveLanguage} from '../../../core/i18n/languages';
 import type {BackgroundRequest, CaptureOutcome, PairingOutcome} from '../messages';
 import {createFailureView, createSavedView, createSavingView} from './captureViews';
 import {createPairingView} from './pairingView';
@@ -61,5 +62,6 @@ async function captureActiveTab(): Promise<void> {
   showView(createOutcomeView(outcome));
 }
 
+document.documentElement.lang = resolveLanguage(navigator.language);
 defineTokenVariables();
 captureActiveTab();

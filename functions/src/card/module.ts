@@ -1,8 +1,8 @@
 import {type Request, type RequestHandler, type Response, Router} from 'express';
-import {CARD_RESOURCES, isAllowedLink} from '../../../core/card/presentation';
+import {isAllowedLink} from '../../../core/card/presentation';
 import type {Card} from '../../../core/card/types';
 import {formatVCard, VCARD_MIME_TYPE} from '../../../core/contacts/formatVCard';
-import {DEFAULT_LANGUAGE} from '../../../core/i18n/createTranslator';
+import {DEFAULT_LANGUAGE, LANGUAGES} from '../../../core/i18n/languages';
 import type {AccountServices} from '../account/services';
 import {getOwnerId} from '../platform/authentication';
 import type {FeatureModule, PlatformServices} from '../platform/featureModule';
@@ -22,7 +22,7 @@ type CardServices = Pick<PlatformServices & AccountServices, 'firestore' | 'publ
 type CardSender = (card: Card, response: Response) => Promise<void>;
 
 function getViewerLanguage(request: Request): string {
-  return request.acceptsLanguages(Object.keys(CARD_RESOURCES)) || DEFAULT_LANGUAGE;
+  return request.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE;
 }
 
 export function createCardModule({firestore, publicUrl}: CardServices): FeatureModule {

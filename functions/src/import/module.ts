@@ -17,13 +17,15 @@ import {getPageKey, paginatePreview, readVerifiedFile} from './previewPages';
 import {normalizeContactList} from './rawContactList';
 
 type FileRequest = Omit<ContactFile, 'fileBytes'> & {fileId: string};
-type AccountRequest = Pick<ContactFile, 'defaultCountry'> & {connectionId: string};
+type AccountRequest = Pick<ContactFile, 'defaultCountry' | 'language'> & {connectionId: string};
 
 const countrySchema = Joi.string().max(3).allow('').required();
+const languageSchema = Joi.string().max(35);
 const fileRequestSchema = Joi.object<FileRequest>({
   fileId: recordIdSchema.required(),
   fileName: Joi.string().allow('').max(1000).required(),
   defaultCountry: countrySchema,
+  language: languageSchema,
   mapping: Joi.object({
     fields: Joi.array()
       .items(Joi.valid(...COLUMN_FIELDS))
@@ -34,6 +36,7 @@ const fileRequestSchema = Joi.object<FileRequest>({
 const accountRequestSchema = Joi.object<AccountRequest>({
   connectionId: recordIdSchema.required(),
   defaultCountry: countrySchema,
+  language: languageSchema,
 });
 const pageIndexSchema = Joi.number().integer().min(1).label('pageIndex');
 
@@ -56,7 +59,7 @@ export function createImportModule(
 
   async function parseAccount(
     ownerId: string,
-    {connectionId, defaultCountry}: AccountRequest,
+    {connectionId, defaultCountry, language}: AccountRequest,
   ): Promise<ParsedContacts> {
     const connection = await readConnection(services, ownerId, connectionId);
     if (connection?.purpose !== 'contacts') {
@@ -65,7 +68,7 @@ export function createImportModule(
     const list = await readAccountContacts(services, ownerId, connection);
     // An import reads the account once, so the access is not kept.
     await deleteConnection(services, ownerId, connectionId);
-    return normalizeContactList(list, defaultCountry);
+    return normalizeContactList(list, defaultCountry, language);
   }
 
   async function buildPreview(

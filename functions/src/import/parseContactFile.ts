@@ -20,6 +20,8 @@ export interface ContactFile {
   fileName: string;
   /** The ISO 3166-1 region of phone numbers without a country code. */
   defaultCountry: string;
+  /** The BCP 47 tag for the labels that are added to the notes. The default is English. */
+  language?: string;
   mapping?: ColumnMapping;
 }
 
@@ -88,5 +90,5 @@ export function parseContactFile(file: ContactFile): ParsedContacts {
   assertByteCount(file.fileBytes.length);
   const bytes = Buffer.from(file.fileBytes);
   const list = isArchive(bytes) ? parseArchive(bytes, file) : parseTextFile(bytes, file);
-  return normalizeContactList(list, file.defaultCountry);
+  return normalizeContactList(list, file.defaultCountry, file.language);
 }

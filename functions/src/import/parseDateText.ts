@@ -3,7 +3,6 @@ import range from 'lodash/range';
 import {isValidDate} from '../../../core/contacts/importantDates';
 import type {ImportantDateFields} from '../../../core/contacts/types';
 import type {DateOrder} from '../../../core/import/columns';
-import labels from '../../../core/import/locales/en.json';
 import {addDetail} from '../../../core/import/rawContacts';
 import type {RawContact} from '../../../core/import/types';
 import {normalizeText} from '../../../core/text/normalizeText';
@@ -125,6 +124,6 @@ export function addDateText(
   if (date) {
     contact.importantDates.push({kind, label, ...date});
   } else {
-    addDetail(contact, label ?? labels[kind], text);
+    addDetail(contact, label ?? {key: kind}, text);
   }
 }

@@ -12,9 +12,12 @@ export interface RawContactList {
 export function normalizeContactList(
   {source, rawContacts, table}: RawContactList,
   region: string,
+  language?: string,
 ): ParsedContacts {
   assertContactCount(rawContacts.length);
-  const contacts = rawContacts.flatMap((raw, index) => normalizeContact(raw, index, region) ?? []);
+  const contacts = rawContacts.flatMap(
+    (raw, index) => normalizeContact(raw, index, region, language) ?? [],
+  );
   if (contacts.length === 0) {
     throw new ImportRefusedError('no_contacts');
   }

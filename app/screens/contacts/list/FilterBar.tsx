@@ -69,7 +69,10 @@ export function FilterBar({filter, onChange}: FilterProps): ReactElement {
           onPress={() => onChange({...EMPTY_CONTACT_FILTER, query})}
         />
         <Chip
-          label={joinLabels(t('contacts.list.overdue'), overdueCount > 0 && String(overdueCount))}
+          label={joinLabels(
+            t('contacts.list.overdue'),
+            overdueCount > 0 && t('common.number', {value: overdueCount}),
+          )}
           isSelected={isOverdue}
           onPress={() => onChange({...filter, isOverdue: !isOverdue})}
         />

@@ -38,10 +38,10 @@ export function CorrectionSheet({
   onClose,
 }: CorrectionSheetProps): ReactElement {
   const {t} = useTranslation();
-  const {phoneRegion} = useUser();
+  const {phoneRegion, language} = useUser();
   const sheet = useSheet('open');
   const [corrections, setCorrections] = useState(draft ?? contact.validationErrors);
-  const correctedContact = applyCorrections(contact, corrections, phoneRegion);
+  const correctedContact = applyCorrections(contact, corrections, phoneRegion, language);
   const remainingError = correctedContact.validationErrors.at(-1);
 
   function changeValue(changedIndex: number, value: string): void {

@@ -1,4 +1,3 @@
-import labels from '../../../../core/import/locales/en.json';
 import {
   addDetail,
   addPhone,
@@ -86,16 +85,16 @@ function convertPerson(
   person.organizations?.forEach(({name, title, department}) => {
     addSingleValue(contact, 'company', name);
     addSingleValue(contact, 'title', title);
-    addDetail(contact, labels.department, department);
+    addDetail(contact, {key: 'department'}, department);
   });
   person.birthdays?.forEach(birthday => addDate(contact, 'birthday', birthday));
   person.events?.forEach(event => addDate(contact, event.type ?? '', event));
-  person.nicknames?.forEach(({value}) => addDetail(contact, labels.nickname, value));
+  person.nicknames?.forEach(({value}) => addDetail(contact, {key: 'nickname'}, value));
   person.addresses?.forEach(({formattedValue}) =>
-    addDetail(contact, labels.address, formattedValue?.replace(/\n/g, ', ')),
+    addDetail(contact, {key: 'address'}, formattedValue?.replace(/\n/g, ', ')),
   );
   person.relations?.forEach(relation =>
-    addDetail(contact, relation.formattedType ?? labels.relation, relation.person),
+    addDetail(contact, relation.formattedType ?? {key: 'relation'}, relation.person),
   );
   person.userDefined?.forEach(({key = '', value}) => addDetail(contact, key, value));
   return contact;

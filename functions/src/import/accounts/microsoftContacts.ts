@@ -1,4 +1,3 @@
-import labels from '../../../../core/import/locales/en.json';
 import {
   addDetail,
   createRawContact,
@@ -63,16 +62,16 @@ function convertContact(source: GraphContact): RawContact {
     tags: source.categories ?? [],
   });
   addDateText(contact, getDateKind('birthday'), source.birthday ?? '');
-  addDetail(contact, labels.nickname, source.nickName);
-  addDetail(contact, labels.department, source.department);
-  addDetail(contact, labels.spouse, source.spouseName);
-  addDetail(contact, labels.manager, source.manager);
-  addDetail(contact, labels.assistant, source.assistantName);
+  addDetail(contact, {key: 'nickname'}, source.nickName);
+  addDetail(contact, {key: 'department'}, source.department);
+  addDetail(contact, {key: 'spouse'}, source.spouseName);
+  addDetail(contact, {key: 'manager'}, source.manager);
+  addDetail(contact, {key: 'assistant'}, source.assistantName);
   for (const address of [source.homeAddress, source.businessAddress, source.otherAddress]) {
     const {street, city, state, postalCode, countryOrRegion} = address ?? {};
     addDetail(
       contact,
-      labels.address,
+      {key: 'address'},
       joinParts([street, city, state, postalCode, countryOrRegion], ', '),
     );
   }

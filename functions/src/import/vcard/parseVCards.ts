@@ -1,5 +1,4 @@
 import capitalize from 'lodash/capitalize';
-import labels from '../../../../core/import/locales/en.json';
 import {
   addDetail,
   addPhone,
@@ -39,9 +38,9 @@ function addAndroidRow(
   if (mimeType.endsWith('/contact_event')) {
     addDateText(contact, getDateKind(ANDROID_EVENT_LABELS[type] ?? label), value);
   } else if (mimeType.endsWith('/nickname')) {
-    addDetail(contact, labels.nickname, value);
+    addDetail(contact, {key: 'nickname'}, value);
   } else if (mimeType.endsWith('/relation')) {
-    addDetail(contact, label || labels.relation, value);
+    addDetail(contact, label || {key: 'relation'}, value);
   }
 }
 
@@ -55,7 +54,7 @@ function addProperty(contact: RawContact, property: CardProperty, label: string)
     case 'ORG': {
       const [company, ...units] = readComponents(property, ';');
       addSingleValue(contact, 'company', company);
-      return addDetail(contact, labels.department, joinParts(units, ', '));
+      return addDetail(contact, {key: 'department'}, joinParts(units, ', '));
     }
     case 'TEL': {
       // A card shared in WhatsApp has the international number in `waid`.
@@ -74,15 +73,15 @@ function addProperty(contact: RawContact, property: CardProperty, label: string)
     case 'ADR':
     case 'LABEL': {
       const lines = readComponents(property, ';').flatMap(component => component.split('\n'));
-      return addDetail(contact, labels.address, joinParts(lines, ', '));
+      return addDetail(contact, {key: 'address'}, joinParts(lines, ', '));
     }
     case 'ABRELATEDNAMES':
     case 'RELATED':
-      return addDetail(contact, label || labels.relation, readText(property));
+      return addDetail(contact, label || {key: 'relation'}, readText(property));
     case 'IMPP':
       return addDetail(
         contact,
-        getParameter(property, 'X-SERVICE-TYPE') ?? labels.messenger,
+        getParameter(property, 'X-SERVICE-TYPE') ?? {key: 'messenger'},
         readText(property),
       );
     case 'EMAIL':

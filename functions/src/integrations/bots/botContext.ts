@@ -1,9 +1,9 @@
 import type {User} from '../../../../core/account/types';
 import {createTranslator, type Translator} from '../../../../core/i18n/createTranslator';
-import en from '../locales/en.json';
+import {BOT_STRINGS} from '../locales';
 import type {BotMessage, BotServices} from './types';
 
-export type BotTranslator = Translator<typeof en>;
+export type BotTranslator = Translator<typeof BOT_STRINGS.en>;
 
 /** A message from a paired sender, and what is needed to handle it. */
 export interface BotContext {
@@ -13,6 +13,6 @@ export interface BotContext {
   t: BotTranslator;
 }
 
-export function createBotTranslator(user?: User): BotTranslator {
-  return createTranslator({en}, user);
+export function createBotTranslator(recipient?: {language?: string}): BotTranslator {
+  return createTranslator(BOT_STRINGS, recipient);
 }

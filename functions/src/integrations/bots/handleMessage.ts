@@ -24,7 +24,7 @@ async function receiveFromUnpairedSender(
   const {channel, senderId, content} = message;
   const code = content.type === 'text' && parsePairingCode(content.text);
   if (!code) {
-    return createBotTranslator()('pairing.instructions');
+    return createBotTranslator(message)('pairing.instructions');
   }
   const redemption = await redeemPairingCode(
     services,
@@ -35,7 +35,7 @@ async function receiveFromUnpairedSender(
     redemption.status === 'redeemed'
       ? await readRecord(firestore, redemption.ownerId, 'users', redemption.ownerId)
       : undefined;
-  return createBotTranslator(user)(`pairing.${redemption.status}`, {email: user?.email});
+  return createBotTranslator(user ?? message)(`pairing.${redemption.status}`, {email: user?.email});
 }
 
 async function receiveText(

@@ -1,3 +1,4 @@
+import type {User} from '../../../../core/account/types';
 import {createContact} from '../../../../core/contacts/createContact';
 import {buildMergeFieldWrites} from '../../../../core/contacts/mergeFields';
 import {getDisplayName} from '../../../../core/contacts/names';
@@ -13,9 +14,14 @@ import type {BotContext} from './botContext';
 /** A longer list belongs in the app's Import, which has a preview and Undo. */
 const MAX_CONTACT_COUNT = 50;
 
-function parseContacts(fileBytes: Buffer, defaultCountry: string): ImportedContact[] {
+function parseContacts(fileBytes: Buffer, {phoneRegion, language}: User): ImportedContact[] {
   try {
-    const {contacts} = parseContactFile({fileBytes, fileName: 'shared.vcf', defaultCountry});
+    const {contacts} = parseContactFile({
+      fileBytes,
+      fileName: 'shared.vcf',
+      defaultCountry: phoneRegion,
+      language,
+    });
     return contacts.filter(getDisplayName);
   } catch (error) {
     if (error instanceof ImportRefusedError) {
@@ -63,7 +69,7 @@ function saveContact(
 /** Saves the contacts in `vCardBytes`, and returns the text of the reply. */
 export async function receiveVCards(context: BotContext, vCardBytes: Buffer): Promise<string> {
   const {services, user, t} = context;
-  const contacts = parseContacts(vCardBytes, user.phoneRegion);
+  const contacts = parseContacts(vCardBytes, user);
   if (contacts.length === 0) {
     return t('contacts.unreadable');
   }
@@ -76,7 +82,7 @@ export async function receiveVCards(context: BotContext, vCardBytes: Buffer): Pr
     const invalidValues = contact.validationErrors
       .filter(({field}) => field === 'phone' || field === 'email')
       .map(({value}) => value);
-    lines.push(await saveContact(context, findContact, getStorableFields(contact)));
+    lines.push(await saveContact(context, findContact, getStorableFields(contact, user.language)));
     lines.push(...invalidValues.map(value => t('contacts.invalidValue', {value})));
   }
   return lines.join('\n');

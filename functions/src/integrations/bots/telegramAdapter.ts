@@ -58,6 +58,7 @@ function parseMessages(body: unknown): BotMessage[] {
       id: `${chat.id}:${message.message_id}`,
       senderId: String(chat.id),
       senderName: chat.username ? `@${chat.username}` : joinName(chat),
+      language: message.from?.language_code,
       sentAt: date * SECOND_MS,
       originallySentAt: origin && origin.date * SECOND_MS,
       content: parseContent(message),

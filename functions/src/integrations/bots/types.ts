@@ -31,6 +31,8 @@ export interface BotMessage extends ChatKey {
   /** Unique within the channel, and the same in a redelivery. */
   id: string;
   senderName: string;
+  /** The BCP 47 tag of the sender's messaging app, where the provider tells. */
+  language?: string;
   sentAt: number;
   /** When a forwarded message was first sent, where the provider tells. */
   originallySentAt?: number;

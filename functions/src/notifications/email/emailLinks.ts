@@ -2,7 +2,7 @@ import {type Request, type Response, Router} from 'express';
 import type {Firestore} from 'firebase-admin/firestore';
 import Joi from 'joi';
 import type {User} from '../../../../core/account/types';
-import {DEFAULT_LANGUAGE} from '../../../../core/i18n/createTranslator';
+import {DEFAULT_LANGUAGE} from '../../../../core/i18n/languages';
 import {LINK_PREFIX} from '../../../../core/navigation/links';
 import {NOTIFICATION_KINDS} from '../../../../core/notifications/types';
 import {buildSubscriptionWrite} from '../../../../core/notifications/userFields';
