@@ -66,7 +66,7 @@ service cloud.firestore {
       function getUserFields() {
         return ['name', 'locales', 'timezone', 'isTimezoneAutomatic', 'phoneRegion', 'theme',
           'isOnboarded', 'language', 'notificationSubscriptions', 'weeklyEmail', 'dailyReminderAt',
-          'weeklyEmailAt'];
+          'weeklyEmailAt', 'background'];
       }
 
       function isValidUser(user) {
@@ -82,6 +82,7 @@ service cloud.firestore {
           && user.weeklyEmail is bool
           && user.dailyReminderAt is int
           && user.weeklyEmailAt is int
+          && isText(user.get('background', ''), 1000)
           && user.createdAt is int;
       }
 
@@ -443,16 +444,95 @@ service cloud.firestore {
       allow read: if isOwner(uid);
     }
 
+    // `serverState` holds the initial values of the fields that only the server changes.
+    function canCreateEventRecord(uid, id, ownerFields, serverState) {
+      return canSave(uid, id)
+        && isId(id)
+        && isId(request.resource.data.eventId)
+        && hasOnlyFields(ownerFields.concat(serverState.keys()).concat(['eventId']))
+        && request.resource.data.diff(serverState).unchangedKeys().hasAll(serverState.keys());
+    }
+
     match /users/{uid}/exhibitors/{id} {
+      function getExhibitorFields() {
+        return ['name', 'description', 'booth', 'starred'];
+      }
+
+      function isValidExhibitor(exhibitor) {
+        return isText(exhibitor.name, 200)
+          && isText(exhibitor.description, 2000)
+          && isText(exhibitor.booth, 200)
+          && exhibitor.starred is bool;
+      }
+
       allow read: if isOwner(uid);
+      allow create: if canCreateEventRecord(uid, id, getExhibitorFields(),
+          {'score': null, 'reason': '', 'contactId': null, 'contactCount': 0})
+        && isValidExhibitor(request.resource.data);
+      allow update: if canSave(uid, id)
+        && changesOnlyFields(getExhibitorFields())
+        && isValidExhibitor(request.resource.data);
+      allow delete: if canWrite(uid);
     }
 
     match /users/{uid}/agendaItems/{id} {
+      function getAgendaItemFields() {
+        return ['title', 'description', 'location', 'startAt', 'endAt', 'selected'];
+      }
+
+      function isValidAgendaItem(item) {
+        return isText(item.title, 200)
+          && isText(item.description, 2000)
+          && isText(item.location, 200)
+          && item.startAt is int
+          && item.endAt is int
+          && item.endAt > item.startAt
+          && item.selected is bool;
+      }
+
       allow read: if isOwner(uid);
+      allow create: if canCreateEventRecord(uid, id, getAgendaItemFields(), {'score': null, 'reason': ''})
+        && isValidAgendaItem(request.resource.data);
+      allow update: if canSave(uid, id)
+        && changesOnlyFields(getAgendaItemFields())
+        && isValidAgendaItem(request.resource.data);
+      allow delete: if canWrite(uid);
     }
 
     match /users/{uid}/participants/{id} {
+      function getParticipantFields() {
+        return ['name', 'email', 'jobTitle', 'company', 'school', 'interests', 'contactId'];
+      }
+
+      function isValidParticipant(participant) {
+        return isText(participant.name, 200)
+          && isText(participant.email, 254)
+          && isText(participant.jobTitle, 200)
+          && isText(participant.company, 200)
+          && isText(participant.school, 200)
+          && isText(participant.interests, 2000)
+          && isOptionalId(participant.contactId);
+      }
+
       allow read: if isOwner(uid);
+      allow create: if canCreateEventRecord(uid, id, getParticipantFields(), {})
+        && isValidParticipant(request.resource.data);
+      allow update: if canSave(uid, id)
+        && changesOnlyFields(getParticipantFields())
+        && isValidParticipant(request.resource.data);
+      allow delete: if canWrite(uid);
+    }
+
+    match /users/{uid}/encounters/{id} {
+      allow read: if isOwner(uid);
+      allow create, update: if canSave(uid, id)
+        && hasOnlyFields(['eventId', 'contactId', 'pingId', 'metAt', 'outcome'])
+        && isId(request.resource.data.eventId)
+        && isOptionalId(request.resource.data.contactId)
+        && isOptionalId(request.resource.data.pingId)
+        && request.resource.data.metAt is int
+        && request.resource.data.outcome in [null, 'ping', 'task', 'skipped'];
+      allow delete: if canWrite(uid);
     }
 
     match /users/{uid}/matches/{id} {

@@ -16,5 +16,7 @@ export interface User extends NotificationUserFields {
   phoneRegion: string;
   theme: ThemeMode;
   isOnboarded: boolean;
+  /** Schools, past employers and interests, separated by commas. Event mode matches people by them. */
+  background?: string;
   createdAt: number;
 }

@@ -37,8 +37,8 @@ export function buildFollowUpReminder(event: CalendarEvent, user: User): LocalRe
     id: getNotificationId('followUp', event.id, event.endAt),
     kind: 'followUp',
     title: t('followUp.title', {title: event.title || t('untitled')}),
-    body: t('followUp.body'),
-    link: buildAppLink('events', event.id, 'follow-up'),
+    body: t(event.professional ? 'followUp.professionalBody' : 'followUp.body'),
+    link: buildAppLink('events', event.id, event.professional ? 'people-met' : 'follow-up'),
     at: getFollowUpTime(event),
   };
 }

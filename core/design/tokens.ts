@@ -64,6 +64,11 @@ export const GRADIENTS = {
   brand: ['#4A90E2', '#6C5CE7'],
 };
 
+export const MAP_COLORS = {
+  dark: {land: '#253659', water: '#141C33', border: '#5A6A94'},
+  light: {land: '#FFFFFF', water: '#CFE0FA', border: '#B0B3C7'},
+};
+
 export const AVATAR_COLORS = [
   '#2F74CC',
   '#6C5CE7',

@@ -4,6 +4,7 @@ import type {User} from '../account/types';
 import {listEventReminders} from '../calendar/reminders';
 import {listDueContacts} from '../contacts/cadence';
 import {listUpcomingDates} from '../contacts/importantDates';
+import {listAgendaReminders} from '../eventMode/agenda';
 import type {AccountRecords} from '../records/collections';
 import {isTaskOpen} from '../tasks/taskWrites';
 import {DAY_MS} from '../time/durations';
@@ -103,6 +104,7 @@ export function planLocalReminders(
     ...listImportantDateReminders(records, user, now),
     ...listCadenceReminders(records, user, now),
     ...listEventReminders(Object.values(records.events), user, now),
+    ...listAgendaReminders(records, user, now),
   ].filter(({at, kind}) => at > now && listEnabledChannels(user, kind).includes('push'));
   return sortBy(reminders, 'at').slice(0, MAX_PENDING_REMINDER_COUNT);
 }

@@ -4,6 +4,7 @@ export const NOTIFICATION_KINDS = [
   'importantDate',
   'briefing',
   'followUp',
+  'agendaItem',
   'summaryReady',
   'processingFailed',
 ] as const;

@@ -2,7 +2,7 @@ import type {User} from '../account/types';
 import type {CalendarAccount, CalendarEvent} from '../calendar/types';
 import type {Card} from '../card/types';
 import type {Contact, Enrichment, ImportantDate, Photo, Ping} from '../contacts/types';
-import type {AgendaItem, Exhibitor, Match, Participant} from '../eventMode/types';
+import type {AgendaItem, Encounter, Exhibitor, Match, Participant} from '../eventMode/types';
 import type {ActivityItem} from '../feed/types';
 import type {ContactImport} from '../import/types';
 import type {ChannelLink} from '../integrations/types';
@@ -29,6 +29,7 @@ export interface RecordTypes {
   agendaItems: AgendaItem;
   participants: Participant;
   matches: Match;
+  encounters: Encounter;
   cards: Card;
   channelLinks: ChannelLink;
 }
@@ -67,6 +68,7 @@ export const COLLECTIONS: Record<CollectionName, CollectionInfo> = {
   agendaItems: {sync: 'listener'},
   participants: {sync: 'listener'},
   matches: {sync: 'listener'},
+  encounters: {sync: 'listener'},
   cards: {sync: 'listener'},
   channelLinks: {sync: 'listener'},
 };

@@ -30,6 +30,7 @@ export default defineConfig(({mode}) => {
   const define = {__DEV__: String(mode === 'development'), global: 'globalThis'};
   return {
     root: 'dev/preview',
+    publicDir: '../../build/map',
     logLevel: 'error',
     define,
     plugins: [workletsPlugin],

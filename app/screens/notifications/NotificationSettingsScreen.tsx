@@ -26,7 +26,8 @@ function ChannelsRow({kind}: {kind: NotificationKind}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const user = useUser();
-  const channels = useAvailableChannels();
+  // Only the phone announces agenda items.
+  const channels = useAvailableChannels().filter(channel => kind !== 'agendaItem' || channel === 'push');
   const labels = t(`notifications.kinds.${kind}`, {returnObjects: true});
   return (
     <ListRow {...NOTIFICATION_TILES[kind]} {...labels}>

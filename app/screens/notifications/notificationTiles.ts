@@ -8,6 +8,7 @@ export const NOTIFICATION_TILES: Record<NotificationKind, {icon: IconName; tone:
   importantDate: {icon: 'gift', tone: 'accent'},
   briefing: {icon: 'sparkles', tone: 'accent'},
   followUp: {icon: 'arrow-redo', tone: 'primary'},
+  agendaItem: {icon: 'easel', tone: 'success'},
   summaryReady: {icon: 'document-text', tone: 'primary'},
   processingFailed: {icon: 'alert-circle', tone: 'error'},
 };

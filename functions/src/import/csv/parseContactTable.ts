@@ -60,6 +60,15 @@ function buildRowColumns(headers: string[], fields: ColumnField[]): RowColumn[] 
   }));
 }
 
+export function describeColumns(table: Table): TableLayout['columns'] {
+  return table.headers.map((header, index) => ({
+        header,
+        samples: listSampleRows(table, index, DISPLAYED_SAMPLE_COUNT).map(cells =>
+          cells[index].slice(0, DISPLAYED_SAMPLE_LENGTH),
+        ),
+      }));
+}
+
 /** `confirmedMapping` is the owner's, and replaces the detected one. */
 export function parseContactTable(
   text: string,
@@ -97,12 +106,7 @@ export function parseContactTable(
       convertRow(row, rowColumns, dateOrder ?? confirmedOrder ?? regionalOrder),
     ),
     table: {
-      columns: table.headers.map((header, index) => ({
-        header,
-        samples: listSampleRows(table, index, DISPLAYED_SAMPLE_COUNT).map(cells =>
-          cells[index].slice(0, DISPLAYED_SAMPLE_LENGTH),
-        ),
-      })),
+      columns: describeColumns(table),
       mapping: {fields, dateOrder: confirmedOrder},
       isMappingAmbiguous: detected.isAmbiguous && !confirmedMapping,
       ambiguousDate,
