@@ -7,7 +7,8 @@ import {readLayers} from './readLayers';
 const OUTPUT_DIRECTORY = 'build/map';
 const MAX_BYTE_COUNT = 5_000_000;
 /** The page can load nothing, so it cannot make a network request. */
-const CONTENT_SECURITY_POLICY = "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'";
+const CONTENT_SECURITY_POLICY =
+  "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'";
 
 function bundleEntry(entryPath: string): string {
   return buildSync({

@@ -21,7 +21,10 @@ export function buildTiles({cities, ...shapes}: Record<LayerName, FeatureCollect
   const tiles: TileSet = {};
   const shapeIndexes = mapValues(shapes, layer => geojsonvt(layer, INDEX_OPTIONS));
   for (const zoom of range(MAX_TILE_ZOOM + 1)) {
-    const indexes = {...shapeIndexes, cities: geojsonvt(filterCities(cities, zoom), {...INDEX_OPTIONS, buffer: 0})};
+    const indexes = {
+      ...shapeIndexes,
+      cities: geojsonvt(filterCities(cities, zoom), {...INDEX_OPTIONS, buffer: 0}),
+    };
     for (const x of range(2 ** zoom)) {
       for (const y of range(2 ** zoom)) {
         const layers = pickBy(

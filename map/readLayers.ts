@@ -6,7 +6,18 @@ import type {GeometryCollection, Topology} from 'topojson-specification';
 import type {LayerName} from './tileSet';
 
 /** The population from which a city is labelled, by zoom. */
-const LABEL_POPULATIONS = [Infinity, Infinity, 8e6, 3e6, 1e6, 400_000, 150_000, 70_000, 30_000, 15_000];
+const LABEL_POPULATIONS = [
+  Infinity,
+  Infinity,
+  8e6,
+  3e6,
+  1e6,
+  400_000,
+  150_000,
+  70_000,
+  30_000,
+  15_000,
+];
 /** A capital is labelled as early as a city of this many times its population. */
 const CAPITAL_FACTOR = 4;
 const DISTRICT_FEATURE_CODE = 'PPLX';
@@ -36,7 +47,9 @@ function unwrapLine(line: Position[]): Position[] {
 function unwrapRing(ring: Position[]): Position[] {
   const line = unwrapLine(ring);
   const [start, end] = [line[0], line[line.length - 1]];
-  return Math.abs(start[0] - end[0]) < 180 ? line : [...line, [end[0], -90], [start[0], -90], start];
+  return Math.abs(start[0] - end[0]) < 180
+    ? line
+    : [...line, [end[0], -90], [start[0], -90], start];
 }
 
 function unwrapArea(area: Polygon | MultiPolygon): Polygon[] {

@@ -11,7 +11,13 @@ import {buildUpdateWrite, type Write} from '../records/writes';
 export type IdReplacements = Map<string, string | null>;
 
 /** The collections with a `contactId` whose records outlive the contact. */
-export const LINKED_COLLECTIONS = ['tasks', 'exhibitors', 'participants', 'matches', 'encounters'] as const;
+export const LINKED_COLLECTIONS = [
+  'tasks',
+  'exhibitors',
+  'participants',
+  'matches',
+  'encounters',
+] as const;
 
 /** Returns the members of `ids` that are replaced, and their replacements. */
 export function getIdChanges(

@@ -36,7 +36,11 @@ export function parseCoordinates(text: string): Position | null {
     return null;
   }
   const [lat, lng] = parseAngles(
-    text.replace(/[\s()]+/g, ' ').replace(/[−–]/g, '-').trim().toUpperCase(),
+    text
+      .replace(/[\s()]+/g, ' ')
+      .replace(/[−–]/g, '-')
+      .trim()
+      .toUpperCase(),
   );
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180
     ? {lat: round(lat, DECIMAL_COUNT), lng: round(lng, DECIMAL_COUNT)}

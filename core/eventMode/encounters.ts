@@ -33,7 +33,14 @@ export function buildEncounterWrites(
   return [
     ...buildTagWrites([contact], compact([normalizeTag(event.title)]), []),
     ...buildPingWrites(event.ownerId, ping),
-    buildCreateWrite('encounters', {id, eventId: event.id, contactId, pingId: id, metAt, outcome: null}),
+    buildCreateWrite('encounters', {
+      id,
+      eventId: event.id,
+      contactId,
+      pingId: id,
+      metAt,
+      outcome: null,
+    }),
   ];
 }
 
@@ -45,13 +52,23 @@ export function listPeopleMet(
 ): PersonMet[] {
   const people = new Map<string, PersonMet>();
 
-  function addMeeting(contactId: string | null, metAt: number, note?: string | null): PersonMet | null {
+  function addMeeting(
+    contactId: string | null,
+    metAt: number,
+    note?: string | null,
+  ): PersonMet | null {
     const storedContact: Contact | undefined = contacts[contactId ?? ''];
     const contact = contacts[storedContact?.mergedIntoId ?? ''] ?? storedContact;
     if (contact?.deletedAt !== null) {
       return null;
     }
-    const person = people.get(contact.id) ?? {contact, metAt, notes: [], encounterIds: [], outcome: null};
+    const person = people.get(contact.id) ?? {
+      contact,
+      metAt,
+      notes: [],
+      encounterIds: [],
+      outcome: null,
+    };
     person.notes = compact([...person.notes, note]);
     people.set(contact.id, person);
     return person;
@@ -79,5 +96,7 @@ export function buildOutcomeWrites(
     return encounterIds.map(id => buildUpdateWrite('encounters', id, {outcome}));
   }
   const id = deriveId('encounter', eventId, contact.id);
-  return [buildSetWrite('encounters', {id, eventId, contactId: contact.id, pingId: null, metAt, outcome})];
+  return [
+    buildSetWrite('encounters', {id, eventId, contactId: contact.id, pingId: null, metAt, outcome}),
+  ];
 }

@@ -2,7 +2,10 @@ import type {CalendarEvent} from '../calendar/types';
 
 export type EventPhase = 'upcoming' | 'live' | 'over';
 
-export function getEventPhase({startAt, endAt}: CalendarEvent, now: number): EventPhase {
+export function getEventPhase(
+  {startAt, endAt}: Pick<CalendarEvent, 'startAt' | 'endAt'>,
+  now: number,
+): EventPhase {
   if (now < startAt) {
     return 'upcoming';
   }

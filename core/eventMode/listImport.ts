@@ -6,7 +6,16 @@ import type {EventList, ListItemFields} from './types';
 export const LIST_COLUMN_FIELDS = {
   exhibitors: ['name', 'description', 'booth', 'ignored'],
   agendaItems: ['title', 'date', 'start', 'end', 'duration', 'location', 'description', 'ignored'],
-  participants: ['name', 'familyName', 'email', 'jobTitle', 'company', 'school', 'interests', 'ignored'],
+  participants: [
+    'name',
+    'familyName',
+    'email',
+    'jobTitle',
+    'company',
+    'school',
+    'interests',
+    'ignored',
+  ],
 } as const;
 
 export type ListColumnField = (typeof LIST_COLUMN_FIELDS)[EventList][number];

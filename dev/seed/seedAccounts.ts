@@ -9,6 +9,7 @@ import {seedTasks} from './seedTasks';
 import {seedVocabulary} from './seedVocabulary';
 import {seedCalendar} from './seedCalendar';
 import {seedCard} from './seedCard';
+import {seedEventMode} from './seedEventMode';
 import {seedImport} from './seedImport';
 import {DEMO_LOGIN, EMPTY_LOGIN, type TestLogin} from './testLogins';
 
@@ -20,6 +21,7 @@ const SEED_STEPS = [
   seedTasks,
   seedCalendar,
   seedCard,
+  seedEventMode,
 ];
 
 /** Fills the account with a month of one person's records, dated relative to today. */

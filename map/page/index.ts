@@ -20,7 +20,10 @@ const map = Leaflet.map('map', {
   zoom: ZOOMS.world,
   minZoom: ZOOMS.world,
   maxZoom: ZOOMS.max,
-  maxBounds: [[-85, -540], [85, 540]],
+  maxBounds: [
+    [-85, -540],
+    [85, 540],
+  ],
   worldCopyJump: true,
   zoomControl: false,
   fadeAnimation: false,
@@ -28,7 +31,12 @@ const map = Leaflet.map('map', {
 map.attributionControl.setPrefix(false);
 
 const pin = Leaflet.marker(WORLD_CENTER, {
-  icon: Leaflet.divIcon({html: PIN_SVG, className: 'pin', iconSize: [30, 40], iconAnchor: [15, 39]}),
+  icon: Leaflet.divIcon({
+    html: PIN_SVG,
+    className: 'pin',
+    iconSize: [30, 40],
+    iconAnchor: [15, 39],
+  }),
   interactive: false,
   keyboard: false,
 });
@@ -69,7 +77,9 @@ window.showMap = state => {
   }
   if (!currentState && state.mode !== 'preview') {
     const {zoomIn, zoomOut} = state.labels;
-    Leaflet.control.zoom({position: 'topright', zoomInTitle: zoomIn, zoomOutTitle: zoomOut}).addTo(map);
+    Leaflet.control
+      .zoom({position: 'topright', zoomInTitle: zoomIn, zoomOutTitle: zoomOut})
+      .addTo(map);
   }
   currentState = state;
 };

@@ -44,7 +44,9 @@ body,
   border-radius: 50%;
   background: var(--card);
   color: var(--primary);
-  font: 24px/44px system-ui, sans-serif;
+  font:
+    24px/44px system-ui,
+    sans-serif;
 }
 
 #map .leaflet-control-zoom a:active,

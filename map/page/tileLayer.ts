@@ -1,7 +1,13 @@
 import {inflateSync} from 'fflate';
 import type {GridLayer} from 'leaflet';
 import {PMTiles, type RangeResponse} from 'pmtiles';
-import {CenteredTextSymbolizer, leafletLayer, LineSymbolizer, Padding, PolygonSymbolizer} from 'protomaps-leaflet';
+import {
+  CenteredTextSymbolizer,
+  leafletLayer,
+  LineSymbolizer,
+  Padding,
+  PolygonSymbolizer,
+} from 'protomaps-leaflet';
 import {MAP_COLORS, PALETTES} from '../../core/design/tokens';
 import type {MapState} from '../../core/eventMode/mapState';
 import {MAX_TILE_ZOOM, type TileSet} from '../tileSet';
@@ -48,13 +54,16 @@ export function createTileLayer(scheme: MapState['scheme']): GridLayer {
         dataLayer: 'cities',
         filter: (zoom, city) => Number(city.props.minZoom) <= zoom,
         sort: (a, b) => Number(a.minZoom) - Number(b.minZoom),
-        symbolizer: new Padding(6, new CenteredTextSymbolizer({
-          font: (zoom, city) =>
-            `${isMajorCity(zoom, city?.props.minZoom) ? '600 14px' : '400 12px'} system-ui, sans-serif`,
-          fill: (zoom, city) => (isMajorCity(zoom, city?.props.minZoom) ? text : secondary),
-          stroke: land,
-          width: 1.5,
-        })),
+        symbolizer: new Padding(
+          6,
+          new CenteredTextSymbolizer({
+            font: (zoom, city) =>
+              `${isMajorCity(zoom, city?.props.minZoom) ? '600 14px' : '400 12px'} system-ui, sans-serif`,
+            fill: (zoom, city) => (isMajorCity(zoom, city?.props.minZoom) ? text : secondary),
+            stroke: land,
+            width: 1.5,
+          }),
+        ),
       },
     ],
   });

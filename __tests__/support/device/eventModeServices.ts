@@ -1,3 +1,5 @@
+import {createElement} from 'react';
+
 export function createFakeEventModeServices() {
-  return {};
+  return {MapView: props => createElement('MapView', {testID: 'map', ...props})};
 }

@@ -1,5 +1,6 @@
 import type {EventModeDeviceServices} from '../eventModeServices';
+import {MapView} from './MapView';
 
 export function createEventModeServices(): EventModeDeviceServices {
-  return {};
+  return {MapView};
 }

@@ -27,7 +27,9 @@ function ChannelsRow({kind}: {kind: NotificationKind}): ReactElement {
   const dispatch = useAppDispatch();
   const user = useUser();
   // Only the phone announces agenda items.
-  const channels = useAvailableChannels().filter(channel => kind !== 'agendaItem' || channel === 'push');
+  const channels = useAvailableChannels().filter(
+    channel => kind !== 'agendaItem' || channel === 'push',
+  );
   const labels = t(`notifications.kinds.${kind}`, {returnObjects: true});
   return (
     <ListRow {...NOTIFICATION_TILES[kind]} {...labels}>

@@ -1,5 +1,6 @@
 import type {EventModeDeviceServices} from '../../../app/device/eventModeServices';
+import {MapView} from './MapView';
 
 export function createEventModeServices(): EventModeDeviceServices {
-  return {};
+  return {MapView};
 }

@@ -22,10 +22,15 @@ export function queryEventRecords<Name extends EventCollection>(
   {firestore, ownerId, eventId}: EventScope,
   collection: Name,
 ): Promise<RecordTypes[Name][]> {
-  return queryRecords(getCollectionRef(firestore, ownerId, collection).where('eventId', '==', eventId));
+  return queryRecords(
+    getCollectionRef(firestore, ownerId, collection).where('eventId', '==', eventId),
+  );
 }
 
-export async function commitInBatches({firestore, ownerId}: EventScope, writes: Write[]): Promise<void> {
+export async function commitInBatches(
+  {firestore, ownerId}: EventScope,
+  writes: Write[],
+): Promise<void> {
   await pMap(chunk(writes, BATCH_WRITE_COUNT), batch => commitWrites(firestore, ownerId, batch), {
     concurrency: BATCH_CONCURRENCY,
   });

@@ -1,9 +1,13 @@
-import {tzOffset} from '@date-fns/tz';
 import {type NextFunction, type Request, type Response, Router} from 'express';
 import Joi from 'joi';
 import {MAX_PASTED_LENGTH} from '../../../core/eventMode/limits';
-import {LIST_COLUMN_FIELDS, type ListImportRequest, ListRefusedError} from '../../../core/eventMode/listImport';
+import {
+  LIST_COLUMN_FIELDS,
+  type ListImportRequest,
+  ListRefusedError,
+} from '../../../core/eventMode/listImport';
 import {EVENT_LISTS, type EventList} from '../../../core/eventMode/types';
+import {isValidTimeZone} from '../../../core/time/zones';
 import {getOwnerId} from '../platform/authentication';
 import type {FeatureModule, PlatformServices} from '../platform/featureModule';
 import {HttpError, recordIdSchema, validateInput, validateRecordId} from '../platform/http';
@@ -11,7 +15,9 @@ import {commitInBatches, deleteEventRecords, type EventScope} from './eventRecor
 import {type ImportPlan, planListImport} from './lists/planListImport';
 import {updateRanking} from './ranking/updateRanking';
 
-const listSchema = Joi.string<EventList>().valid(...EVENT_LISTS).label('list');
+const listSchema = Joi.string<EventList>()
+  .valid(...EVENT_LISTS)
+  .label('list');
 
 function createImportSchema(list: EventList): Joi.ObjectSchema<ListImportRequest> {
   return Joi.object({
@@ -19,12 +25,17 @@ function createImportSchema(list: EventList): Joi.ObjectSchema<ListImportRequest
     text: Joi.string().max(MAX_PASTED_LENGTH),
     fields: Joi.array().items(Joi.valid(...LIST_COLUMN_FIELDS[list])),
     timeZone: Joi.string().custom((timeZone, helpers) =>
-      Number.isNaN(tzOffset(timeZone, new Date())) ? helpers.error('any.invalid') : timeZone,
+      isValidTimeZone(timeZone) ? timeZone : helpers.error('any.invalid'),
     ),
   }).xor('fileId', 'text');
 }
 
-function convertRefusal(error: unknown, _request: Request, _response: Response, next: NextFunction): void {
+function convertRefusal(
+  error: unknown,
+  _request: Request,
+  _response: Response,
+  next: NextFunction,
+): void {
   next(error instanceof ListRefusedError ? new HttpError(422, error.code, error.message) : error);
 }
 
@@ -72,7 +83,10 @@ export function createEventModeModule({
   return {
     ownerRoutes,
     deletionHandlers: [
-      {collection: 'events', handle: (ownerId, eventId) => deleteEventRecords({firestore, ownerId, eventId})},
+      {
+        collection: 'events',
+        handle: (ownerId, eventId) => deleteEventRecords({firestore, ownerId, eventId}),
+      },
     ],
   };
 }

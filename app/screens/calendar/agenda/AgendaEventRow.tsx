@@ -79,7 +79,11 @@ export const AgendaEventRow = memo(({event, day}: AgendaEventRowProps): ReactEle
   return (
     <Touchable
       style={styles.row}
-      onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}>
+      onPress={() =>
+        navigation.navigate(event.professional && isConfirmed ? 'EventMode' : 'EventDetail', {
+          eventId: event.id,
+        })
+      }>
       <EventTimes event={event} day={day} />
       <Card style={styles.card}>
         <Column gap={0}>

@@ -26,6 +26,14 @@ export function EventActionBar({
   const recordParams = {contactIds, eventId: event.id, title: event.title || undefined};
   return (
     <BottomBar>
+      {event.professional && (
+        <Button
+          variant="tinted"
+          icon="compass"
+          label={t('eventMode.open')}
+          onPress={() => navigation.navigate('EventMode', {eventId: event.id}, {pop: true})}
+        />
+      )}
       {hasEnded || event.status === 'cancelled' ? (
         <Button icon="arrow-redo" label={t('calendar.followUp.action')} onPress={sheet.open} />
       ) : (

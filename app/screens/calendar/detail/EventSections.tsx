@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {buildEventDeletionWrites} from '../../../../core/calendar/eventWrites';
@@ -103,7 +103,8 @@ export function DetailsSection({event}: SectionProps): ReactElement {
   async function confirmDeletion(): Promise<void> {
     const options = t('calendar.detail.confirmDelete', {returnObjects: true});
     if (await requestConfirmation({...options, isDestructive: true})) {
-      navigation.goBack();
+      const isAboveEventMode = navigation.getState()?.routes.at(-2)?.name === 'EventMode';
+      navigation.dispatch(StackActions.pop(isAboveEventMode ? 2 : 1));
       dispatch(saveWrites(buildEventDeletionWrites(event, Date.now())));
     }
   }

@@ -21,7 +21,7 @@ interface InstantRowProps {
   onChange: (value: number) => void;
 }
 
-function InstantRow({boundary, value, hasTime, onChange}: InstantRowProps): ReactElement {
+export function InstantRow({boundary, value, hasTime, onChange}: InstantRowProps): ReactElement {
   const {t} = useTranslation();
   const {formatDay, formatTime} = useFormatters();
   const {pickDateTime, pickerElement} = useDateTimePicker();

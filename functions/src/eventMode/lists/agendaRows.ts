@@ -31,13 +31,20 @@ function getInstant(day: TZDate, minutes: number): number {
 }
 
 /** Returns NaN for an end that cannot be read. */
-function readEnd(readCell: CellReader, startAt: number, day: TZDate, parseDay: DayParser): number | null {
+function readEnd(
+  readCell: CellReader,
+  startAt: number,
+  day: TZDate,
+  parseDay: DayParser,
+): number | null {
   const endText = readCell('end');
   if (ZONED_INSTANT.test(endText)) {
     return parseISO(endText).getTime();
   }
   const startText = readCell('start');
-  const [startMinute, rangeEndMinute] = ZONED_INSTANT.test(startText) ? [] : splitTimes(startText).times;
+  const [startMinute, rangeEndMinute] = ZONED_INSTANT.test(startText)
+    ? []
+    : splitTimes(startText).times;
   const {times, remainder} = splitTimes(endText);
   const endMinute = times[0] ?? rangeEndMinute;
   const endDay = remainder ? parseDay(remainder) : day;
@@ -48,7 +55,8 @@ function readEnd(readCell: CellReader, startAt: number, day: TZDate, parseDay: D
     const durationText = readCell('duration');
     return durationText ? startAt + parseDurationMinutes(durationText) * MINUTE_MS : null;
   }
-  const isOvernight = !remainder && startMinute >= EVENING_START_MINUTE && endMinute <= NIGHT_END_MINUTE;
+  const isOvernight =
+    !remainder && startMinute >= EVENING_START_MINUTE && endMinute <= NIGHT_END_MINUTE;
   return getInstant(endDay, endMinute + (isOvernight ? DAY_MINUTES : 0));
 }
 
@@ -61,7 +69,9 @@ function readPeriod(readCell: CellReader, day: TZDate, parseDay: DayParser): Row
   if (Number.isNaN(startAt) || Number.isNaN(endAt)) {
     return 'invalidTime';
   }
-  return endAt !== null && endAt < startAt ? 'endBeforeStart' : {startAt, endAt: endAt === startAt ? null : endAt};
+  return endAt !== null && endAt < startAt
+    ? 'endBeforeStart'
+    : {startAt, endAt: endAt === startAt ? null : endAt};
 }
 
 /** Returns null for a heading. A row without a date is on the day of the row or heading above. */
@@ -91,7 +101,10 @@ function readPeriods(rows: CellReader[], event: EventPeriod): (RowPeriod | RowEr
 }
 
 /** An item without an end lasts until the next one starts, and at most an hour. */
-export function convertAgendaRows(rows: CellReader[], event: EventPeriod): (AgendaItemFields | RowError | null)[] {
+export function convertAgendaRows(
+  rows: CellReader[],
+  event: EventPeriod,
+): (AgendaItemFields | RowError | null)[] {
   const periods = readPeriods(rows, event);
   const startTimes = periods
     .flatMap(period => (period && typeof period === 'object' ? period.startAt : []))

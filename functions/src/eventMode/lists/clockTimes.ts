@@ -17,7 +17,9 @@ function parseClockTime(text: string): number {
   if (minute > 59 || hour > (meridiem ? 12 : 24)) {
     return NaN;
   }
-  return meridiem ? (hour % 12) * 60 + minute + (meridiem === 'p' ? NOON_MINUTE : 0) : hour * 60 + minute;
+  return meridiem
+    ? (hour % 12) * 60 + minute + (meridiem === 'p' ? NOON_MINUTE : 0)
+    : hour * 60 + minute;
 }
 
 /** Separates the time or the time range in `text`, as minutes since midnight, from the rest. */
@@ -32,7 +34,10 @@ export function splitTimes(text: string): {times: number[]; remainder: string} {
   if (/p/i.test(endText ?? '') && !/m/i.test(startText) && times[0] + NOON_MINUTE < times[1]) {
     times[0] += NOON_MINUTE;
   }
-  const remainder = text.replace(range, ' ').trim().replace(/(?<=\d)T$|,$| at$|^, ?/, '');
+  const remainder = text
+    .replace(range, ' ')
+    .trim()
+    .replace(/(?<=\d)T$|,$| at$|^, ?/, '');
   return {times, remainder};
 }
 

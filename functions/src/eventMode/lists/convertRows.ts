@@ -6,7 +6,9 @@ import type {CellReader} from './types';
 
 /** Ends a text of more than `maxLength` UTF-16 code units with an ellipsis. */
 export function shortenText(text: string, maxLength: number): string {
-  return text.length > maxLength ? `${text.slice(0, maxLength - 1).replace(/\p{Cs}$/u, '')}…` : text;
+  return text.length > maxLength
+    ? `${text.slice(0, maxLength - 1).replace(/\p{Cs}$/u, '')}…`
+    : text;
 }
 
 export function convertExhibitorRow(readCell: CellReader): ExhibitorFields {

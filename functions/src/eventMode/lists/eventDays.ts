@@ -12,7 +12,8 @@ import {parseDateCandidates} from '../../import/parseDateText';
 /** Workshops and parties take place this long before or after the event itself. */
 const MARGIN_MS = 7 * DAY_MS;
 const WEEKDAY_LOCALES = ['sv', 'nl', 'pt', 'it', 'es', 'fr', 'de', 'en'];
-const NUMBERED_DAY = /^(?:(?:day|tag|dia|jour|giorno|dag) ?)?([1-9])(?:$|(?<=[a-z] ?\d)[ ,:–—-]+(.*))/;
+const NUMBERED_DAY =
+  /^(?:(?:day|tag|dia|jour|giorno|dag) ?)?([1-9])(?:$|(?<=[a-z] ?\d)[ ,:–—-]+(.*))/;
 
 /** `timeZone` is the zone of the list's times. */
 export type EventPeriod = Pick<CalendarEvent, 'startAt' | 'endAt' | 'timeZone'>;

@@ -13,26 +13,62 @@ const DESCRIPTION =
 /** Tested against `getHeaderKey`. The first match wins. */
 const HEADER_PATTERNS: Record<EventList, [RegExp, ListColumnField][]> = {
   exhibitors: [
-    [/^(exhibitor|exhibiting|sponsor|vendor|brand|aussteller|exposant|expositor|espositore|出展者|展商)s?(name|company)?$/, 'name'],
-    [/^(booth|stand|stall|hall|halle|table|location|pavilion|стенд|ブース|展位)s?(n[or]|number|nummer|id|location)?$/, 'booth'],
+    [
+      /^(exhibitor|exhibiting|sponsor|vendor|brand|aussteller|exposant|expositor|espositore|出展者|展商)s?(name|company)?$/,
+      'name',
+    ],
+    [
+      /^(booth|stand|stall|hall|halle|table|location|pavilion|стенд|ブース|展位)s?(n[or]|number|nummer|id|location)?$/,
+      'booth',
+    ],
     [DESCRIPTION, 'description'],
-    [/^((products?|services?|and)+|(product)?categor(y|ies)|industry|sector|keywords|topics|branche|produkte|(company)?profile|whatwedo)$/, 'description'],
+    [
+      /^((products?|services?|and)+|(product)?categor(y|ies)|industry|sector|keywords|topics|branche|produkte|(company)?profile|whatwedo)$/,
+      'description',
+    ],
     [/^contact/, 'ignored'],
   ],
   agendaItems: [
-    [/^(session|event)?(start)?(date|day|datum|tag|fecha|dia|jour|data|giorno|дата|日付|日期)$/, 'date'],
-    [/^(session|event)?(ends?|finish|until|to|ende|endzeit|bis|(hora|heure)?(de)?(fin|fim)|fine|einde|конец|終了|结束)(date)?(time|at)?$/, 'end'],
-    [/^(session|event)?((start|begin)s?(date)?(time|at|zeit)?|(date(and)?)?times?(slot)?|slot|when|from|beginn|von|(uhr)?zeit|(hora|heure)?(de)?(inicio|debut)|hora|horario|heure|horaire|inizio|ora|tijd|время|начало|開始|开始|時間|时间)$/, 'start'],
-    [/^(duration|length|minutes|dauer|duracion|duree|durata|duracao)(in)?(min|mins|minutes)?$/, 'duration'],
-    [/^(location|room|stage|venue|hall|where|place|raum|ort|saal|buhne|sala|salle|lieu|lugar|local|zaal|зал|会場|地点)(name)?$/, 'location'],
+    [
+      /^(session|event)?(start)?(date|day|datum|tag|fecha|dia|jour|data|giorno|дата|日付|日期)$/,
+      'date',
+    ],
+    [
+      /^(session|event)?(ends?|finish|until|to|ende|endzeit|bis|(hora|heure)?(de)?(fin|fim)|fine|einde|конец|終了|结束)(date)?(time|at)?$/,
+      'end',
+    ],
+    [
+      /^(session|event)?((start|begin)s?(date)?(time|at|zeit)?|(date(and)?)?times?(slot)?|slot|when|from|beginn|von|(uhr)?zeit|(hora|heure)?(de)?(inicio|debut)|hora|horario|heure|horaire|inizio|ora|tijd|время|начало|開始|开始|時間|时间)$/,
+      'start',
+    ],
+    [
+      /^(duration|length|minutes|dauer|duracion|duree|durata|duracao)(in)?(min|mins|minutes)?$/,
+      'duration',
+    ],
+    [
+      /^(location|room|stage|venue|hall|where|place|raum|ort|saal|buhne|sala|salle|lieu|lugar|local|zaal|зал|会場|地点)(name)?$/,
+      'location',
+    ],
     [DESCRIPTION, 'description'],
     [/^(speaker|presenter|track|tag|referent|ponente|intervenant)s?(names?)?$/, 'description'],
-    [/^(session|talk|event)?(title|name)$|^(session|talk|event|subject|topic|activity|titel|thema|titre|titulo|sesion|titolo|название|тема|タイトル|主题)$/, 'title'],
+    [
+      /^(session|talk|event)?(title|name)$|^(session|talk|event|subject|topic|activity|titel|thema|titre|titulo|sesion|titolo|название|тема|タイトル|主题)$/,
+      'title',
+    ],
   ],
   participants: [
-    [/^(participant|delegate|speaker|guest|teilnehmer|participante|asistente|участник|参加者)s?(name)?$/, 'name'],
-    [/^(school|university|college|education|almamater|hochschule|universitat|universidad|universidade|universite|ecole|вуз|学校|大学)$/, 'school'],
-    [/^(areasof)?(interests?|topics|expertise|skills|bio|biography|about|lookingfor|interessen|intereses|interesses|interets|интересы|興味|兴趣)$/, 'interests'],
+    [
+      /^(participant|delegate|speaker|guest|teilnehmer|participante|asistente|участник|参加者)s?(name)?$/,
+      'name',
+    ],
+    [
+      /^(school|university|college|education|almamater|hochschule|universitat|universidad|universidade|universite|ecole|вуз|学校|大学)$/,
+      'school',
+    ],
+    [
+      /^(areasof)?(interests?|topics|expertise|skills|bio|biography|about|lookingfor|interessen|intereses|interesses|interets|интересы|興味|兴趣)$/,
+      'interests',
+    ],
     [/^(affiliation|institution)$/, 'company'],
   ],
 };
@@ -73,7 +109,11 @@ function isDate(value: string): boolean {
 
 const VALUE_TESTS: Record<EventList, [ListColumnField, (value: string) => boolean][]> = {
   exhibitors: [['booth', value => /^(booth |stand |hall )?\p{L}{1,2}[ .-]?\d{1,4}$/iu.test(value)]],
-  agendaItems: [['start', isTime], ['end', isTime], ['date', isDate]],
+  agendaItems: [
+    ['start', isTime],
+    ['end', isTime],
+    ['date', isDate],
+  ],
   participants: [['email', value => /^\S+@\S+$/.test(value)]],
 };
 
@@ -81,11 +121,17 @@ export function identifyListHeader(list: EventList, header: string): ListColumnF
   const key = getHeaderKey(header);
   const field = HEADER_PATTERNS[list].find(([pattern]) => pattern.test(key))?.[1];
   const contactField = identifyHeader(header) ?? 'details';
-  return field ?? CONTACT_FIELDS[list][contactField] ?? (contactField === 'details' ? null : 'ignored');
+  return (
+    field ?? CONTACT_FIELDS[list][contactField] ?? (contactField === 'details' ? null : 'ignored')
+  );
 }
 
 /** Of `Company` and `Name`, or of `Full name` and its parts, only one names the item. */
-function removeRedundantNames(list: EventList, headers: string[], fields: (ListColumnField | null)[]): (ListColumnField | null)[] {
+function removeRedundantNames(
+  list: EventList,
+  headers: string[],
+  fields: (ListColumnField | null)[],
+): (ListColumnField | null)[] {
   const fullNameIndex = headers.findIndex(
     (header, index) => fields[index] === 'name' && identifyHeader(header) === 'name',
   );
@@ -108,7 +154,9 @@ export function mapListColumns(list: EventList, table: Table): ListColumnField[]
   }
 
   for (const [field, isFieldValue] of VALUE_TESTS[list]) {
-    const columnIndex = fields.findIndex((other, index) => !other && hasMostly(index, isFieldValue));
+    const columnIndex = fields.findIndex(
+      (other, index) => !other && hasMostly(index, isFieldValue),
+    );
     if (columnIndex >= 0 && !fields.includes(field)) {
       fields[columnIndex] = field;
     }

@@ -45,7 +45,9 @@ export function parseAgendaIcs(icsText: string, event: EventPeriod): ParsedRow[]
     }));
   } catch (error) {
     if (error instanceof CalendarError) {
-      throw new ListRefusedError(error.code === 'calendar_too_large' ? 'list_too_long' : 'list_damaged');
+      throw new ListRefusedError(
+        error.code === 'calendar_too_large' ? 'list_too_long' : 'list_damaged',
+      );
     }
     throw error;
   }

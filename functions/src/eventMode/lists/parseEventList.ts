@@ -1,7 +1,13 @@
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import {MAX_LABEL_LENGTH, MAX_LIST_ITEM_COUNT} from '../../../../core/eventMode/limits';
-import {type InvalidRow, type ListColumnField, ListRefusedError, type ListTableLayout, type RowError} from '../../../../core/eventMode/listImport';
+import {
+  type InvalidRow,
+  type ListColumnField,
+  ListRefusedError,
+  type ListTableLayout,
+  type RowError,
+} from '../../../../core/eventMode/listImport';
 import {getItemLabel} from '../../../../core/eventMode/listItems';
 import type {EventList, ListItemFields} from '../../../../core/eventMode/types';
 import {normalizeText} from '../../../../core/text/normalizeText';
@@ -73,7 +79,10 @@ function parseTable(input: ListInput): {rows: ParsedRow[]; table: ListTableLayou
   const fields = mapListColumns(list, table).map((field, index) => input.fields?.[index] ?? field);
   const readers = table.rows.map(({cells}) => createCellReader(cells, fields));
   const convertRow = list === 'exhibitors' ? convertExhibitorRow : convertParticipantRow;
-  const results = list === 'agendaItems' ? convertAgendaRows(readers, event) : readers.map(reader => convertRow(reader));
+  const results =
+    list === 'agendaItems'
+      ? convertAgendaRows(readers, event)
+      : readers.map(reader => convertRow(reader));
   const rows = table.rows.flatMap(({rowNumber, cells}, index) => {
     const result = results[index];
     return result ? {rowNumber, excerpt: compact(cells).join(', '), result} : [];
@@ -84,7 +93,10 @@ function parseTable(input: ListInput): {rows: ParsedRow[]; table: ListTableLayou
   };
 }
 
-function findItemError(item: ListItemFields, earlierItems: Map<string, ListItemFields>): RowError | null {
+function findItemError(
+  item: ListItemFields,
+  earlierItems: Map<string, ListItemFields>,
+): RowError | null {
   const {length} = getItemLabel(item);
   if (length === 0 || length > MAX_LABEL_LENGTH) {
     return length === 0 ? 'missingName' : 'nameTooLong';
@@ -98,7 +110,9 @@ export function parseEventList(input: ListInput): ParsedList {
   if (!isCalendar && OTHER_DOCUMENT_START.test(input.text)) {
     throw new ListRefusedError('list_unsupported');
   }
-  const {rows, table} = isCalendar ? {rows: parseAgendaIcs(input.text, input.event), table: null} : parseTable(input);
+  const {rows, table} = isCalendar
+    ? {rows: parseAgendaIcs(input.text, input.event), table: null}
+    : parseTable(input);
   if (rows.length === 0) {
     throw new ListRefusedError('list_empty');
   }

@@ -2,7 +2,11 @@ import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 import type {CalendarEvent} from '../../../../core/calendar/types';
 import {MAX_LIST_BYTE_COUNT, MAX_LIST_ITEM_COUNT} from '../../../../core/eventMode/limits';
-import {type ListImportRequest, type ListPreview, ListRefusedError} from '../../../../core/eventMode/listImport';
+import {
+  type ListImportRequest,
+  type ListPreview,
+  ListRefusedError,
+} from '../../../../core/eventMode/listImport';
 import {createListItem} from '../../../../core/eventMode/listItems';
 import type {EventList, ListItem} from '../../../../core/eventMode/types';
 import {getChangedFields} from '../../../../core/records/applyWrites';
@@ -54,8 +58,16 @@ export async function planListImport(
   const {ownerId, eventId} = scope;
   const event = getEventPeriod(await requireEvent(scope), request.timeZone);
   const isPasted = 'text' in request;
-  const text = isPasted ? request.text : await readFileText(fileStore, {ownerId, fileId: request.fileId});
-  const {items, invalidRows, table} = parseEventList({list, text, isPasted, event, fields: request.fields});
+  const text = isPasted
+    ? request.text
+    : await readFileText(fileStore, {ownerId, fileId: request.fileId});
+  const {items, invalidRows, table} = parseEventList({
+    list,
+    text,
+    isPasted,
+    event,
+    fields: request.fields,
+  });
 
   const storedItems: ListItem[] = await queryEventRecords(scope, list);
   const storedItemsByKey = new Map(storedItems.map(item => [getItemKey(item), item]));

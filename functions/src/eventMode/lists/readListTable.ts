@@ -43,12 +43,15 @@ function readTypedList(lines: string[], list: EventList): Table | null {
     .filter(({line}) => /[\p{L}\p{N}]/u.test(line));
   const sample = filledLines.slice(0, SAMPLE_LINE_COUNT);
   const typedCount = sample.filter(({line}) => splitTypedLine(line, list)).length;
-  const delimitedCount = sample.filter(({line}) => !splitTypedLine(line, list) && /[,;|\t]/.test(line)).length;
+  const delimitedCount = sample.filter(
+    ({line}) => !splitTypedLine(line, list) && /[,;|\t]/.test(line),
+  ).length;
   if (typedCount === 0 || typedCount < delimitedCount) {
     return null;
   }
   const rows = filledLines.slice(0, MAX_LIST_ITEM_COUNT + 1).map(({line, rowNumber}): TableRow => {
-    const cells = splitTypedLine(line, list) ?? (list === 'agendaItems' ? [line] : line.split(TYPED_SEPARATOR));
+    const cells =
+      splitTypedLine(line, list) ?? (list === 'agendaItems' ? [line] : line.split(TYPED_SEPARATOR));
     const overflow = cells.splice(MAX_TYPED_CELL_COUNT).join(', ');
     return {rowNumber, cells: (overflow ? [...cells, overflow] : cells).map(cell => cell.trim())};
   });
@@ -58,12 +61,21 @@ function readTypedList(lines: string[], list: EventList): Table | null {
 
 /** Returns the index of the line with the quote at which `table` ends. */
 function findMalformedLine(lines: string[], {rows}: Table, rowNumber: number): number {
-  const embeddedLineCount = rows.flatMap(({cells}) => cells).join('').split('\n').length - 1;
-  return lines.findIndex((line, index) => index >= rowNumber - 1 + embeddedLineCount && line.includes('"'));
+  const embeddedLineCount =
+    rows
+      .flatMap(({cells}) => cells)
+      .join('')
+      .split('\n').length - 1;
+  return lines.findIndex(
+    (line, index) => index >= rowNumber - 1 + embeddedLineCount && line.includes('"'),
+  );
 }
 
 /** Reads a table or a typed list. A row with an unclosed quote is left out and reported. */
-export function readListTable(text: string, list: EventList): {table: Table; malformedRows: ParsedRow[]} {
+export function readListTable(
+  text: string,
+  list: EventList,
+): {table: Table; malformedRows: ParsedRow[]} {
   const lines = text.split(/\r{0,2}\n|\r/).map(line => removeListMarker(line, list));
   const typedTable = readTypedList(lines, list);
   if (typedTable) {

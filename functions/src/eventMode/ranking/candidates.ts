@@ -25,7 +25,13 @@ export function splitEntries(text: string = ''): string[] {
 function createCandidate(
   participant: Participant | undefined,
   contact: Contact | undefined,
-  {education = [], pastRoles = [], interests = [], skills = [], headline}: Enrichment['dimensions'] = {},
+  {
+    education = [],
+    pastRoles = [],
+    interests = [],
+    skills = [],
+    headline,
+  }: Enrichment['dimensions'] = {},
 ): Candidate {
   const company = participant?.company || contact?.company;
   const jobTitle = participant?.jobTitle || contact?.title;
@@ -33,15 +39,32 @@ function createCandidate(
     name: participant?.name ?? contact?.name ?? '',
     participant,
     contact,
-    schools: compact([...splitEntries(participant?.school), ...education.map(entry => entry.organization)]),
+    schools: compact([
+      ...splitEntries(participant?.school),
+      ...education.map(entry => entry.organization),
+    ]),
     employers: compact([company, ...pastRoles.map(role => role.organization)]),
     interests: [...splitEntries(participant?.interests), ...interests],
-    profileText: compact([jobTitle, company, participant?.interests, headline, ...skills, ...(contact?.tags ?? [])]).join('\n'),
+    profileText: compact([
+      jobTitle,
+      company,
+      participant?.interests,
+      headline,
+      ...skills,
+      ...(contact?.tags ?? []),
+    ]).join('\n'),
   };
 }
 
 /** Returns everybody who is known to attend, apart from the owner. */
-export function listCandidates({user, card, event, participants, contacts, enrichments}: RankingInput): Candidate[] {
+export function listCandidates({
+  user,
+  card,
+  event,
+  participants,
+  contacts,
+  enrichments,
+}: RankingInput): Candidate[] {
   const contactsById = keyBy(contacts, 'id');
   const profiles = new Map(enrichments.map(({id, dimensions}) => [id, dimensions]));
   const contactIndex = createDuplicateIndex(participants.length > 0 ? contacts : []);
@@ -59,7 +82,10 @@ export function listCandidates({user, card, event, participants, contacts, enric
       : createCandidate(participant, contact, profiles.get(contact?.id));
   });
   const listedContacts = new Set(candidates.map(({contact}) => contact));
-  const invitedCandidates = listAttendeeContacts(event.attendees, createAttendeeMatcher(contactsById))
+  const invitedCandidates = listAttendeeContacts(
+    event.attendees,
+    createAttendeeMatcher(contactsById),
+  )
     .filter(contact => !listedContacts.has(contact))
     .map(contact => createCandidate(undefined, contact, profiles.get(contact.id)));
   return [...candidates, ...invitedCandidates];

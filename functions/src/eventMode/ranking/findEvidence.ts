@@ -45,7 +45,11 @@ function removeRepetitions(matches: Topic[], index: TextIndex): Topic[] {
 }
 
 /** Returns, for each of `texts`, the topics that it mentions, strongest first. */
-export function findEvidence(texts: string[], topics: Topic[], languageCodes: string[]): Evidence[][] {
+export function findEvidence(
+  texts: string[],
+  topics: Topic[],
+  languageCodes: string[],
+): Evidence[][] {
   const index = createTextIndex(texts, languageCodes);
   const matchesByText = texts.map((): Topic[] => []);
   for (const topic of topics) {

@@ -13,8 +13,15 @@ import type {Evidence, RankingInput, Topic} from './types';
 const MAX_MATCH_COUNT = 100;
 const PERSONAL_WEIGHTS = {overdue: 0.65, employer: 0.5, school: 0.45, interest: 0.35};
 
-function findSharedBackground({schools, employers, interests}: Candidate, ownerKeys: Set<string>): Evidence[] {
-  const entryLists = [['school', schools], ['employer', employers], ['interest', interests]] as const;
+function findSharedBackground(
+  {schools, employers, interests}: Candidate,
+  ownerKeys: Set<string>,
+): Evidence[] {
+  const entryLists = [
+    ['school', schools],
+    ['employer', employers],
+    ['interest', interests],
+  ] as const;
   return entryLists.flatMap(([kind, entries]) => {
     const label = entries.find(entry => ownerKeys.has(getOrganizationKey(entry)));
     return label ? {kind, label, weight: PERSONAL_WEIGHTS[kind]} : [];
@@ -46,7 +53,11 @@ export function findMatches(
     return {...candidate, evidence, score: computeScore(evidence)};
   });
 
-  return orderBy(scoredCandidates.filter(({score}) => score > 0), ['score', 'name'], ['desc', 'asc'])
+  return orderBy(
+    scoredCandidates.filter(({score}) => score > 0),
+    ['score', 'name'],
+    ['desc', 'asc'],
+  )
     .slice(0, MAX_MATCH_COUNT)
     .map(({name, participant, contact, evidence, score}) => ({
       id: deriveId('match', event.id, participant?.id ?? contact?.id ?? ''),

@@ -8,8 +8,9 @@ export const INTENT_WORDS = new Set(
   encontrar buscar busco conocer aprender nuevos proveedor proveedores
   trouver chercher cherche rencontrer découvrir apprendre nouveaux fournisseur fournisseurs
   trovare cercare incontrare conoscere nuovi conhecer procurar novos vinden zoeken ontmoeten
-  hitta träffa найти встретить познакомиться знайти зустріти 探す 見つける 会う 寻找 认识 了解`
-    .split(/\s+/),
+  hitta träffa найти встретить познакомиться знайти зустріти 探す 見つける 会う 寻找 认识 了解`.split(
+    /\s+/,
+  ),
 );
 
 /** Each line lists English terms that exhibitors and their visitors use for one subject. */

@@ -2,7 +2,12 @@ import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 import pickBy from 'lodash/pickBy';
 import {CIRCLES, type Contact} from '../../../../core/contacts/types';
-import type {ExhibitorRelevance, Match, Participant, Relevance} from '../../../../core/eventMode/types';
+import type {
+  ExhibitorRelevance,
+  Match,
+  Participant,
+  Relevance,
+} from '../../../../core/eventMode/types';
 import {listCandidates} from './candidates';
 import {findEvidence} from './findEvidence';
 import {findMatches} from './findMatches';
@@ -28,7 +33,10 @@ function clearEmptyScores<Item extends Relevance>(items: Item[]): Item[] {
   return items.some(({score}) => score) ? items : items.map(item => ({...item, score: null}));
 }
 
-function rankExhibitors({exhibitors, contacts, user}: RankingInput, topics: Topic[]): ExhibitorRelevance[] {
+function rankExhibitors(
+  {exhibitors, contacts, user}: RankingInput,
+  topics: Topic[],
+): ExhibitorRelevance[] {
   const formatReason = createReasonFormatter(user.language);
   const contactsByEmployer = new Map<string, Contact[]>(
     Object.entries(groupBy(contacts, ({company}) => getOrganizationKey(company ?? ''))),
@@ -60,11 +68,15 @@ function rankAgendaItems({agendaItems, user}: RankingInput, topics: Topic[]): Re
 export function rankEvent(input: RankingInput): Ranking {
   const topics = listTopics(input);
   const candidates = listCandidates(input);
-  const contactIds = new Map(candidates.map(({participant, contact}) => [participant, contact?.id]));
+  const contactIds = new Map(
+    candidates.map(({participant, contact}) => [participant, contact?.id]),
+  );
   return {
     exhibitors: clearEmptyScores(rankExhibitors(input, topics)),
     agendaItems: clearEmptyScores(rankAgendaItems(input, topics)),
-    participants: input.participants.map(participant => pickBy({contactId: contactIds.get(participant)})),
+    participants: input.participants.map(participant =>
+      pickBy({contactId: contactIds.get(participant)}),
+    ),
     matches: findMatches(input, candidates, topics),
   };
 }

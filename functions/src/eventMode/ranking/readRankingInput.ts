@@ -9,25 +9,38 @@ import type {RankingInput} from './types';
 const RECENT_PERIOD_MS = 90 * DAY_MS;
 const RECENT_INTERACTION_COUNT = 50;
 
-export async function readRankingInput(scope: EventScope, event: CalendarEvent, now: number): Promise<RankingInput> {
+export async function readRankingInput(
+  scope: EventScope,
+  event: CalendarEvent,
+  now: number,
+): Promise<RankingInput> {
   const {firestore, ownerId} = scope;
-  const [user, card, terms, interactions, contacts, enrichments, exhibitors, agendaItems, participants] =
-    await Promise.all([
-      readRecord(firestore, ownerId, 'users', ownerId),
-      readRecord(firestore, ownerId, 'cards', CARD_ID),
-      queryRecords(getCollectionRef(firestore, ownerId, 'vocabularyTerms')),
-      queryRecords(
-        getCollectionRef(firestore, ownerId, 'interactions')
-          .where('occurredAt', '>', now - RECENT_PERIOD_MS)
-          .orderBy('occurredAt', 'desc')
-          .limit(RECENT_INTERACTION_COUNT),
-      ),
-      queryRecords(getCollectionRef(firestore, ownerId, 'contacts').where('deletedAt', '==', null)),
-      queryRecords(getCollectionRef(firestore, ownerId, 'enrichments')),
-      queryEventRecords(scope, 'exhibitors'),
-      queryEventRecords(scope, 'agendaItems'),
-      queryEventRecords(scope, 'participants'),
-    ]);
+  const [
+    user,
+    card,
+    terms,
+    interactions,
+    contacts,
+    enrichments,
+    exhibitors,
+    agendaItems,
+    participants,
+  ] = await Promise.all([
+    readRecord(firestore, ownerId, 'users', ownerId),
+    readRecord(firestore, ownerId, 'cards', CARD_ID),
+    queryRecords(getCollectionRef(firestore, ownerId, 'vocabularyTerms')),
+    queryRecords(
+      getCollectionRef(firestore, ownerId, 'interactions')
+        .where('occurredAt', '>', now - RECENT_PERIOD_MS)
+        .orderBy('occurredAt', 'desc')
+        .limit(RECENT_INTERACTION_COUNT),
+    ),
+    queryRecords(getCollectionRef(firestore, ownerId, 'contacts').where('deletedAt', '==', null)),
+    queryRecords(getCollectionRef(firestore, ownerId, 'enrichments')),
+    queryEventRecords(scope, 'exhibitors'),
+    queryEventRecords(scope, 'agendaItems'),
+    queryEventRecords(scope, 'participants'),
+  ]);
   if (!user) {
     throw new HttpError(404, 'not_found', `User ${ownerId} does not exist.`);
   }

@@ -26,5 +26,8 @@ export function createReasonFormatter(language: string): (evidence: Evidence[]) 
     ({kind, label}) => `${kind}:${label}`,
   );
   return evidence =>
-    orderBy(evidence, 'weight', 'desc').slice(0, MAX_DISPLAYED_REASON_COUNT).map(formatEvidence).join(' · ');
+    orderBy(evidence, 'weight', 'desc')
+      .slice(0, MAX_DISPLAYED_REASON_COUNT)
+      .map(formatEvidence)
+      .join(' · ');
 }

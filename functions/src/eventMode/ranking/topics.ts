@@ -32,7 +32,9 @@ function createTopic(kind: TopicKind, label: string, text: string = label): Topi
 
 function joinEnglishStems(text: string): string {
   const {stemWord} = getLanguage('en');
-  return ` ${splitWords(text).map(({lowerText}) => stemWord(lowerText)).join(' ')} `;
+  return ` ${splitWords(text)
+    .map(({lowerText}) => stemWord(lowerText))
+    .join(' ')} `;
 }
 
 function listRelatedTopics(goalPhrases: string[]): Topic[] {
@@ -54,10 +56,19 @@ function listKeyPhraseTopics(keyPhraseLists: string[][]): Topic[] {
 }
 
 /** Returns what the owner's goals, card, vocabulary, tags and recent interactions are about. */
-export function listTopics({user, event, card, vocabulary, contacts, keyPhraseLists}: RankingInput): Topic[] {
+export function listTopics({
+  user,
+  event,
+  card,
+  vocabulary,
+  contacts,
+  keyPhraseLists,
+}: RankingInput): Topic[] {
   const languages = listOwnerLanguages(user).map(code => getLanguage(code));
   const isIgnoredWord = (word: string): boolean =>
-    INTENT_WORDS.has(word) || /^\d+$/.test(word) || languages.some(({stopwords}) => stopwords.has(word));
+    INTENT_WORDS.has(word) ||
+    /^\d+$/.test(word) ||
+    languages.some(({stopwords}) => stopwords.has(word));
   const goalPhrases = splitPhrases(event.goals, isIgnoredWord);
   const cardPhrases = card ? splitPhrases(`${card.title}\n${card.bio}`, isIgnoredWord) : [];
   // The people met carry the event's own title as a tag, which is no interest.
@@ -70,7 +81,9 @@ export function listTopics({user, event, card, vocabulary, contacts, keyPhraseLi
     ...listRelatedTopics(goalPhrases),
     ...cardPhrases.map(phrase => createTopic('card', phrase)),
     ...vocabulary.map(term => createTopic('vocabulary', term)),
-    ...tags.filter(({tag}) => !isIgnoredWord(getTagKey(tag))).map(({tag}) => createTopic('tag', tag)),
+    ...tags
+      .filter(({tag}) => !isIgnoredWord(getTagKey(tag)))
+      .map(({tag}) => createTopic('tag', tag)),
     ...listKeyPhraseTopics(keyPhraseLists),
   ];
 }

@@ -20,7 +20,11 @@ function ignoreDeletedRecord(error: {code: GrpcStatus}): void {
 }
 
 /** Writes only what has changed. `commitWrites` would read and lock each of the records again. */
-async function saveListChanges({firestore, ownerId}: EventScope, input: RankingInput, ranking: Ranking): Promise<void> {
+async function saveListChanges(
+  {firestore, ownerId}: EventScope,
+  input: RankingInput,
+  ranking: Ranking,
+): Promise<void> {
   const writer = firestore.bulkWriter({throttling: false});
   const updates = EVENT_LISTS.flatMap(list =>
     input[list].flatMap((item, index) => {
@@ -42,7 +46,9 @@ async function saveMatches(scope: EventScope, matches: Match[]): Promise<void> {
   const storedMatches = await queryEventRecords(scope, 'matches');
   await commitInBatches(scope, [
     ...differenceBy(storedMatches, matches, 'id').map(({id}) => buildDeleteWrite('matches', id)),
-    ...differenceWith(matches, storedMatches, isEqual).map(match => buildSetWrite('matches', match)),
+    ...differenceWith(matches, storedMatches, isEqual).map(match =>
+      buildSetWrite('matches', match),
+    ),
   ]);
 }
 
@@ -54,7 +60,10 @@ export async function updateRanking(scope: EventScope, now: number): Promise<voi
   do {
     const input = await readRankingInput(scope, event, now);
     const ranking = rankEvent(input);
-    await Promise.all([saveListChanges(scope, input, ranking), saveMatches(scope, ranking.matches)]);
+    await Promise.all([
+      saveListChanges(scope, input, ranking),
+      saveMatches(scope, ranking.matches),
+    ]);
     rankedGoals = event.goals;
     event = await requireEvent(scope);
   } while (event.goals !== rankedGoals);

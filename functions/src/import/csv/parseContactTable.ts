@@ -62,11 +62,11 @@ function buildRowColumns(headers: string[], fields: ColumnField[]): RowColumn[] 
 
 export function describeColumns(table: Table): TableLayout['columns'] {
   return table.headers.map((header, index) => ({
-        header,
-        samples: listSampleRows(table, index, DISPLAYED_SAMPLE_COUNT).map(cells =>
-          cells[index].slice(0, DISPLAYED_SAMPLE_LENGTH),
-        ),
-      }));
+    header,
+    samples: listSampleRows(table, index, DISPLAYED_SAMPLE_COUNT).map(cells =>
+      cells[index].slice(0, DISPLAYED_SAMPLE_LENGTH),
+    ),
+  }));
 }
 
 /** `confirmedMapping` is the owner's, and replaces the detected one. */
