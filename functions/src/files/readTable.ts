@@ -35,6 +35,8 @@ export interface TableOptions {
   isKnownHeader: (header: string) => boolean;
   /** Reading stops once `rows` is longer than this. */
   maxRowCount: number;
+  /** The delimiters to choose from. By default, all common ones. */
+  delimiters?: string[];
 }
 
 /** Returns one key for `E-mail 2`, `email` and `E_MAIL`. */
@@ -137,7 +139,7 @@ function detectLayout(sample: string, delimiter: string, {isKnownHeader}: TableO
  */
 export function readTable(fileText: string, options: TableOptions): Table {
   const text = fileText.replace(/\r{1,2}\n|\r/g, '\n');
-  const layouts = DELIMITERS.map(delimiter =>
+  const layouts = (options.delimiters ?? DELIMITERS).map(delimiter =>
     detectLayout(text.slice(0, SAMPLE_LENGTH), delimiter, options),
   );
   const {delimiter, headerRow, firstRowNumber} = maxBy(

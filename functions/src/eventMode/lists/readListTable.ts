@@ -82,11 +82,15 @@ export function readListTable(
     return {table: typedTable, malformedRows: []};
   }
 
+  // Cells that are copied from a spreadsheet have unquoted commas, and often no header.
+  const isTabSeparated =
+    lines.filter(line => /\S\t+\S/.test(line)).length > lines.filter(Boolean).length / 2;
   const malformedRows: ParsedRow[] = [];
   while (malformedRows.length <= MAX_MALFORMED_ROW_COUNT) {
     const table = readTable(lines.join('\n'), {
       isKnownHeader: header => identifyListHeader(list, header) !== null,
       maxRowCount: MAX_LIST_ITEM_COUNT,
+      delimiters: isTabSeparated ? ['\t'] : undefined,
     });
     const rowNumber = table.malformedRowNumber;
     if (rowNumber === null) {
