@@ -2,6 +2,7 @@ import {buildFollowUpReminder} from '../../core/calendar/reminders';
 import {DAY_MS, HOUR_MS} from '../../core/time/durations';
 import {
   chooseFile,
+  expect,
   getButton,
   getText,
   goOffline,

@@ -1,6 +1,6 @@
 import {buildUpdateWrite} from '../../core/records/writes';
 import {DAY_MS, HOUR_MS} from '../../core/time/durations';
-import {chooseFile, getButton, getText, goOffline, openTab, test} from '../support/browser';
+import {chooseFile, expect, getButton, getText, goOffline, openTab, test} from '../support/browser';
 import {waitUntilMapIsDrawn} from '../support/eventMap';
 import {buildSummit} from '../support/eventMode';
 import {captureScreen, signInForScreenshots} from '../support/screenshots';
