@@ -4,7 +4,6 @@ import {createInteractionsModule} from './interactions/module';
 import type {FeatureModule} from './platform/featureModule';
 import {createContactsModule} from './contacts/module';
 import {createNotificationsModule} from './notifications/module';
-import {createAnalysisModule} from './analysis/module';
 import {createSearchModule} from './search/module';
 import {createImportModule} from './import/module';
 import {createCalendarModule} from './calendar/module';
@@ -19,7 +18,6 @@ export function createModules(services: Services): FeatureModule[] {
     createInteractionsModule(services),
     createContactsModule(services),
     createNotificationsModule(services),
-    createAnalysisModule(services),
     createSearchModule(services),
     createImportModule(services),
     createCalendarModule(services),

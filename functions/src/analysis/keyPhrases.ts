@@ -12,6 +12,10 @@ const MIN_PHRASE_COUNT = 3;
 const MIN_SCORE = 1.9;
 const MAX_PHRASE_WORD_COUNT = 3;
 const MAX_PHRASE_LENGTH = 40;
+const COMPOUND_FACTOR = 2.2;
+const NAME_FACTOR = 1.3;
+const HIGHLIGHT_FACTOR = 1.5;
+const NEWS_FACTOR = 1.35;
 
 interface Phrase {
   text: string;
@@ -90,7 +94,7 @@ function listTokenRuns(sentence: Sentence): TokenRun[] {
   return runs;
 }
 
-export function listPhrases(sentence: Sentence, isHighlighted = false): Phrase[] {
+export function listPhrases(sentence: Sentence, sentenceWeight = 1): Phrase[] {
   const {language} = sentence;
   return listTokenRuns(sentence).flatMap(run => {
     const tokens = dropRightWhile(
@@ -109,9 +113,17 @@ export function listPhrases(sentence: Sentence, isHighlighted = false): Phrase[]
       isNoun:
         !language.nounMarkers || isNounMarker(run.precedingToken, language) || isName(lastToken),
       score:
-        (tokens.length > 1 ? 2.2 : 1) * (tokens.some(isName) ? 1.3 : 1) * (isHighlighted ? 1.5 : 1),
+        sentenceWeight *
+        (tokens.length > 1 ? COMPOUND_FACTOR : 1) *
+        (tokens.some(isName) ? NAME_FACTOR : 1),
     };
   });
+}
+
+function getSentenceWeight({text, language}: Sentence, isHighlighted: boolean): number {
+  return (
+    (isHighlighted ? HIGHLIGHT_FACTOR : 1) * (language.newsWords.occursIn(text) ? NEWS_FACTOR : 1)
+  );
 }
 
 function isOverlapping(first: Phrase, second: Phrase): boolean {
@@ -130,7 +142,7 @@ export function extractKeyPhrases(
       highlightedSentences.has(sentence) || !sentence.language.pleasantries.occursIn(sentence.text),
   );
   for (const phrase of topicalSentences.flatMap(sentence =>
-    listPhrases(sentence, highlightedSentences.has(sentence)),
+    listPhrases(sentence, getSentenceWeight(sentence, highlightedSentences.has(sentence))),
   )) {
     const key = phrase.stems.join(' ');
     const knownPhrase = phrases.get(key);

@@ -1,6 +1,8 @@
 import type {Sentence} from './sentences';
 import {isCapitalized} from './tokens';
 
+/** A sentence of fewer words is seldom a complete statement. */
+const MIN_STATEMENT_WORD_COUNT = 5;
 const SHORT_POINT_WORD_COUNT = 24;
 /** How strongly the share of noun markers, less that of vague words, changes a rating. */
 const CONCRETENESS_WEIGHT = 3.5;
@@ -37,7 +39,9 @@ export function rateNewsValue(sentence: Sentence): number {
 /** Higher for a short, complete statement that can be understood out of context. */
 export function rateReadability({text, quote, tokens, language}: Sentence): number {
   const markerCount = tokens.filter(token => language.nounMarkers?.matchesWhole(token.text)).length;
-  const concreteness = (markerCount - language.vagueWords.findAll(text).length) / tokens.length;
+  const concreteness =
+    (markerCount - language.vagueWords.findAll(text).length) /
+    Math.max(tokens.length, MIN_STATEMENT_WORD_COUNT);
   return (
     Math.exp(CONCRETENESS_WEIGHT * concreteness) *
     multiplyFactors([
@@ -45,6 +49,7 @@ export function rateReadability({text, quote, tokens, language}: Sentence): numb
       [language.intentWords.occursIn(text), 1.6],
       [language.danglingWords.matchesEnd(text), 0.5],
       [!isCapitalized(quote), 0.85],
+      [tokens.length < MIN_STATEMENT_WORD_COUNT, 0.3],
       [tokens.length > SHORT_POINT_WORD_COUNT, SHORT_POINT_WORD_COUNT / tokens.length],
     ])
   );

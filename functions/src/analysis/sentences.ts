@@ -7,6 +7,7 @@ import type {AnalysisSegment} from './types';
 interface SpokenSentence {
   /** The words as they were said. */
   quote: string;
+  speaker: string;
   segmentIndex: number;
   language: Language;
 }
@@ -87,7 +88,9 @@ function listSpokenSentences(segments: AnalysisSegment[], languageCode: string):
     if (previous && isSameSpeaker && quotes.length > 0 && isCutSentence(previous, quotes[0])) {
       previous.quote += language.wordSeparator + quotes.shift();
     }
-    quotes.forEach(quote => sentences.push({quote, segmentIndex, language}));
+    quotes.forEach(quote =>
+      sentences.push({quote, speaker: segment.speaker, segmentIndex, language}),
+    );
   });
   return sentences;
 }

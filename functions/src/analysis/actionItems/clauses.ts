@@ -36,12 +36,12 @@ function findPunctuationBreaks(text: string, actions: ActionData): number[] {
 
 /** Finds the "and" of "call Tom and send the deck", but not of "review and sign the lease". */
 function findCoordinationBreaks(text: string, language: Language, actions: ActionData): number[] {
-  const {anyForm, coordinatedRule} = getCompiledRules(actions);
+  const {anyForm, leadingVerb} = getCompiledRules(actions);
   return actions.conjunctions
     .findAll(text)
     .filter(({index, 0: conjunction}) => {
       const remainder = text.slice(index + conjunction.length).trim();
-      const verbMatch = coordinatedRule.find(remainder);
+      const verbMatch = leadingVerb.pattern.find(remainder);
       if (!verbMatch) {
         return false;
       }

@@ -4,62 +4,74 @@ import uniq from 'lodash/uniq';
 import {Pattern} from '../languages/pattern';
 import type {ActionData, ActionKind, RuleStrength, Verb} from '../languages/types';
 
-export interface CompiledRule {
-  kind: ActionKind;
+export interface VerbPattern {
   pattern: Pattern;
+  /** The verbs that the group `verb` of `pattern` can stand for. */
+  verbsBySpelling: Map<string, Verb[]>;
+}
+
+export interface CompiledRule extends VerbPattern {
+  kind: ActionKind;
   strength: RuleStrength;
 }
 
 interface CompiledRules {
   rules: CompiledRule[];
   /** Matches a clause that starts with a listed verb in any form. */
-  coordinatedRule: Pattern;
+  leadingVerb: VerbPattern;
   anyForm: Pattern;
-  verbsBySpelling: Map<string, Verb[]>;
 }
 
 const SLOT = /(?<!\\p)\{([a-z][a-zA-Z|]+)\}/g;
 
-function listSpellings({forms}: Verb, formNames: string[] = Object.keys(forms)): string[] {
-  return uniq(formNames.flatMap(name => forms[name] ?? []));
-}
-
-function joinSpellings(verbs: Verb[], formNames?: string[]): string {
-  const spellings = uniq(verbs.flatMap(verb => listSpellings(verb, formNames)));
-  if (spellings.length === 0) {
+/** Without `formNames`, it takes every form. */
+function groupBySpelling(verbs: Verb[], formNames?: string[]): Map<string, Verb[]> {
+  const verbsBySpelling = new Map<string, Verb[]>();
+  for (const verb of verbs) {
+    const spellings = (formNames ?? Object.keys(verb.forms)).flatMap(
+      name => verb.forms[name] ?? [],
+    );
+    for (const spelling of uniq(spellings)) {
+      verbsBySpelling.set(spelling, [...(verbsBySpelling.get(spelling) ?? []), verb]);
+    }
+  }
+  if (verbsBySpelling.size === 0) {
     throw new Error(`No verb has one of the forms ${formNames}.`);
   }
-  return sortBy(spellings, ({length}) => -length).join('|');
+  return verbsBySpelling;
 }
 
-export const getCompiledRules = memoize(
-  ({verbs, rules, anyVerb, object}: ActionData): CompiledRules => {
-    const namedSlots: Record<string, string> = {
-      anyVerb: `(?<anyVerb>${anyVerb})`,
-      object: `(?<object>${object})`,
-      subject: "(?<subject>[^\\s']{2,20})",
-    };
-    const verbsBySpelling = new Map<string, Verb[]>();
-    for (const verb of verbs) {
-      for (const spelling of listSpellings(verb)) {
-        verbsBySpelling.set(spelling, [...(verbsBySpelling.get(spelling) ?? []), verb]);
-      }
+function joinSpellings(verbsBySpelling: Map<string, Verb[]>): string {
+  return sortBy([...verbsBySpelling.keys()], ({length}) => -length).join('|');
+}
+
+function compileTemplate(template: string, {verbs, anyVerb, object}: ActionData): VerbPattern {
+  const namedSlots: Record<string, string> = {
+    anyVerb: `(?<anyVerb>${anyVerb})`,
+    object: `(?<object>${object})`,
+    subject: "(?<subject>[^\\s']{2,20})",
+  };
+  let verbsBySpelling = new Map<string, Verb[]>();
+  const source = template.replace(SLOT, (_slot, name: string) => {
+    if (name in namedSlots) {
+      return namedSlots[name];
     }
-    return {
-      rules: rules.map(([kind, template, strength = 'normal']) => ({
-        kind,
-        strength,
-        pattern: new Pattern(
-          template.replace(
-            SLOT,
-            (_slot, name: string) =>
-              namedSlots[name] ?? `(?<verb>${joinSpellings(verbs, name.split('|'))})`,
-          ),
-        ),
-      })),
-      coordinatedRule: new Pattern(`^(?<verb>${joinSpellings(verbs)})`),
-      anyForm: new Pattern(joinSpellings(verbs)),
-      verbsBySpelling,
-    };
-  },
-);
+    verbsBySpelling = groupBySpelling(verbs, name.split('|'));
+    return `(?<verb>${joinSpellings(verbsBySpelling)})`;
+  });
+  return {pattern: new Pattern(source), verbsBySpelling};
+}
+
+export const getCompiledRules = memoize((actions: ActionData): CompiledRules => {
+  const verbsBySpelling = groupBySpelling(actions.verbs);
+  const anySpelling = joinSpellings(verbsBySpelling);
+  return {
+    rules: actions.rules.map(([kind, template, strength = 'normal']) => ({
+      kind,
+      strength,
+      ...compileTemplate(template, actions),
+    })),
+    leadingVerb: {pattern: new Pattern(`^(?<verb>${anySpelling})`), verbsBySpelling},
+    anyForm: new Pattern(anySpelling),
+  };
+});

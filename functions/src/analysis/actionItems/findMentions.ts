@@ -1,17 +1,19 @@
 import type {TZDate} from '@date-fns/tz';
-import type {TaskPriority} from '../../../../core/tasks/types';
+import type {TaskAssignee, TaskPriority} from '../../../../core/tasks/types';
 import type {ActionData} from '../languages/types';
 import type {Sentence} from '../sentences';
 import {listStems, tokenizeText} from '../tokens';
 import {splitClauses} from './clauses';
 import {type Deadline, extractDeadline} from './deadlines';
 import {type Action, matchAction} from './matchAction';
+import {getAssignee, type Parties} from './parties';
 
 /** One occurrence of an action in the transcript. */
 export interface ActionMention extends Action {
   sentence: Sentence;
   deadline: Deadline | null;
   priority: TaskPriority;
+  assignee: TaskAssignee;
   /** Empty when the object is only a pronoun. */
   objectStems: string[];
   hasTaskWord: boolean;
@@ -24,7 +26,7 @@ function findPriority({quote}: Sentence, {priorities}: ActionData): TaskPriority
   return MARKED_PRIORITIES.find(priority => priorities[priority].occursIn(quote)) ?? 'medium';
 }
 
-export function findMentions(sentence: Sentence, now: TZDate): ActionMention[] {
+export function findMentions(sentence: Sentence, parties: Parties, now: TZDate): ActionMention[] {
   const {language} = sentence;
   if (!language.grammar || sentence.tokens.length < 2) {
     return [];
@@ -57,6 +59,7 @@ export function findMentions(sentence: Sentence, now: TZDate): ActionMention[] {
         sentence,
         deadline,
         priority: findPriority(sentence, actions),
+        assignee: getAssignee(action.kind, sentence.segmentIndex, parties),
         objectStems: listStems(
           tokenizeText(action.object.replace(/\{\w+\}/g, ''), language),
           language,

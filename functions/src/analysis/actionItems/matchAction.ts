@@ -1,5 +1,5 @@
 import {collapseSpaces} from '../languages/pattern';
-import type {ActionData, ActionKind, Language, RuleStrength} from '../languages/types';
+import type {ActionData, ActionKind, Language, RuleStrength, Verb} from '../languages/types';
 import {isCapitalized} from '../tokens';
 import type {Clause} from './clauses';
 import {type CompiledRule, getCompiledRules} from './compileRules';
@@ -9,7 +9,7 @@ export interface Action {
   verb: string;
   /** The title without its verb. */
   object: string;
-  /** May contain the placeholders `{speaker}` and `{listener}`. */
+  /** May contain the placeholders of `ActionData.objectRewrites`. */
   title: string;
 }
 
@@ -23,13 +23,12 @@ export interface ClauseContext extends Pick<Clause, 'text' | 'isQuestion'> {
 
 const QUESTION_KINDS: ActionKind[] = ['request', 'reminder'];
 
-/** Returns the infinitive of `spelling`, and `tail` without the verb's separable prefix. */
+/** Returns the infinitive of the one of `verbs` that fits `tail`, and `tail` without its separable prefix. */
 function resolveVerb(
-  spelling: string,
+  verbs: Verb[],
   tail: string,
-  {actions, language}: ClauseContext,
+  language: Language,
 ): {verb: string; tail: string} | null {
-  const verbs = getCompiledRules(actions).verbsBySpelling.get(spelling.toLowerCase()) ?? [];
   const words = tail.split(' ');
   const plainVerb = verbs.find(({particle}) => !particle);
   for (const {infinitive, particle} of verbs) {
@@ -88,7 +87,10 @@ function hasEvidence(
   }[strength];
 }
 
-function applyRule({kind, pattern, strength}: CompiledRule, context: ClauseContext): Action | null {
+function applyRule(
+  {kind, pattern, verbsBySpelling, strength}: CompiledRule,
+  context: ClauseContext,
+): Action | null {
   const {text, actions, language} = context;
   const match = pattern.find(text);
   if (
@@ -100,7 +102,9 @@ function applyRule({kind, pattern, strength}: CompiledRule, context: ClauseConte
   const {verb: spelling, anyVerb, subject, object: head = ''} = match.groups;
   const prefix = text.slice(0, match.index);
   const tail = text.slice(match.index + match[0].length);
-  const resolved = anyVerb ? {verb: anyVerb, tail} : resolveVerb(spelling, tail, context);
+  const resolved = anyVerb
+    ? {verb: anyVerb, tail}
+    : resolveVerb(verbsBySpelling.get(spelling.toLowerCase()) ?? [], tail, language);
   if (
     !resolved ||
     actions.leadingBlockers.occursIn(`${prefix} ${head}`) ||
@@ -125,9 +129,9 @@ function applyRule({kind, pattern, strength}: CompiledRule, context: ClauseConte
 
 /** Returns the action of the first rule that accepts the clause. */
 export function matchAction(context: ClauseContext): Action | null {
-  const {rules, coordinatedRule} = getCompiledRules(context.actions);
+  const {rules, leadingVerb} = getCompiledRules(context.actions);
   const inheritedRules: CompiledRule[] = context.inheritedKind
-    ? [{kind: context.inheritedKind, pattern: coordinatedRule, strength: 'normal'}]
+    ? [{...leadingVerb, kind: context.inheritedKind, strength: 'normal'}]
     : [];
   for (const rule of [...inheritedRules, ...rules]) {
     const action = applyRule(rule, context);

@@ -1,11 +1,19 @@
 import {listPhrases} from '../keyPhrases';
 import type {Sentence} from '../sentences';
+import {isCapitalized} from '../tokens';
 import type {ActionMention} from './findMentions';
 
 const MAX_SENTENCE_DISTANCE = 4;
 
-/** Turns "Send it" into "Send the report" when a deliverable was named shortly before. */
-export function resolveObjectPronoun(mention: ActionMention, sentences: Sentence[]): ActionMention {
+/**
+ * Turns "Send it" into "Send the report" when a deliverable, or the object of one of
+ * `earlierMentions`, was named shortly before.
+ */
+export function resolveObjectPronoun(
+  mention: ActionMention,
+  sentences: Sentence[],
+  earlierMentions: ActionMention[],
+): ActionMention {
   const {sentence, title} = mention;
   const actions = sentence.language.grammar?.actions;
   if (!actions?.objectPronouns?.pattern.occursIn(title)) {
@@ -16,9 +24,11 @@ export function resolveObjectPronoun(mention: ActionMention, sentences: Sentence
   const antecedent = sentences
     .slice(Math.max(0, index - MAX_SENTENCE_DISTANCE), index + 1)
     .flatMap(candidate => listPhrases(candidate))
+    .filter(({isNoun, stems, text}) => (isNoun || stems.length > 1) && !title.includes(text))
     .findLast(
-      ({isNoun, stems, text}) =>
-        (isNoun || stems.length > 1) && actions.taskWords.matchesEnd(text) && !title.includes(text),
+      ({text}) =>
+        actions.taskWords.matchesEnd(text) ||
+        (!isCapitalized(text) && earlierMentions.some(({object}) => object.endsWith(text))),
     );
   return antecedent
     ? {...mention, title: pattern.replaceAll(title, `${article} ${antecedent.text}`)}

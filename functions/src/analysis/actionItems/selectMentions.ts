@@ -49,37 +49,53 @@ function getMinConfidence({wordCount, speakerCount}: ConversationSize): number {
   return speakerCount > 2 ? 4 : 2;
 }
 
-function isSameAction(earlier: ActionMention, later: ActionMention): boolean {
-  const isSameVerb = earlier.verb === later.verb;
-  if (later.objectStems.length === 0) {
-    const distance = later.sentence.segmentIndex - earlier.sentence.segmentIndex;
-    const isNextStep = earlier.sentence === later.sentence && !later.title.includes('{listener}');
-    const refersBack = isSameVerb || !later.hasTaskWord || isNextStep;
-    return earlier.title === later.title || (distance <= MAX_REFERENCE_DISTANCE && refersBack);
-  }
-  const [fewerStems, moreStems] = sortBy([earlier.objectStems, later.objectStems], 'length');
-  const isAnswer = earlier.kind === 'request' && later.kind === 'promise';
+function hasSameVerb(earlier: ActionMention, later: ActionMention): boolean {
+  const sendingVerbs = later.sentence.language.grammar?.actions.sendingVerbs;
   return (
-    (isSameVerb || isAnswer) &&
-    fewerStems.length > 0 &&
-    fewerStems.every(stem => moreStems.includes(stem))
+    earlier.verb === later.verb ||
+    [earlier, later].every(({verb}) => sendingVerbs?.matchesWhole(verb))
   );
 }
 
+function isSameAction(earlier: ActionMention, later: ActionMention): boolean {
+  const isAnswer = earlier.kind === 'request' && later.kind === 'promise';
+  const isRestated = isAnswer || hasSameVerb(earlier, later);
+  if (later.objectStems.length === 0) {
+    const distance = later.sentence.segmentIndex - earlier.sentence.segmentIndex;
+    const isNextStep = earlier.sentence === later.sentence && !later.title.includes('{listener}');
+    const refersBack = isRestated || !later.hasTaskWord || isNextStep;
+    return earlier.title === later.title || (distance <= MAX_REFERENCE_DISTANCE && refersBack);
+  }
+  const [fewerStems, moreStems] = sortBy([earlier.objectStems, later.objectStems], 'length');
+  return isRestated && fewerStems.length > 0 && fewerStems.every(stem => moreStems.includes(stem));
+}
+
+/** Assignees can be told apart only between two labelled speakers, and a plan is anyone's. */
+function canShareAssignee(
+  earlier: ActionMention,
+  later: ActionMention,
+  speakerCount: number,
+): boolean {
+  return speakerCount !== 2 || earlier.kind === 'plan' || earlier.assignee === later.assignee;
+}
+
+function isSelfContained({objectStems, hasTaskWord, deadline, kind}: ActionMention): boolean {
+  return objectStems.length > 0 || hasTaskWord || deadline !== null || kind === 'reminder';
+}
+
 /** Keeps the first wording of a repeated action, with its latest deadline and priority. */
-function mergeRepeats(mentions: ActionMention[]): ActionMention[] {
+function mergeRepeats(mentions: ActionMention[], speakerCount: number): ActionMention[] {
   const distinctMentions: ActionMention[] = [];
   for (const mention of mentions) {
-    const earlier = distinctMentions.findLast(candidate => isSameAction(candidate, mention));
+    const earlier = distinctMentions.findLast(
+      candidate =>
+        canShareAssignee(candidate, mention, speakerCount) && isSameAction(candidate, mention),
+    );
     if (earlier) {
       earlier.deadline = mention.deadline ?? earlier.deadline;
       earlier.priority = mention.priority === 'medium' ? earlier.priority : mention.priority;
-    } else if (
-      mention.objectStems.length > 0 ||
-      mention.hasTaskWord ||
-      mention.deadline ||
-      mention.kind === 'reminder'
-    ) {
+      earlier.assignee = earlier.kind === 'plan' ? mention.assignee : earlier.assignee;
+    } else if (isSelfContained(mention)) {
       distinctMentions.push({...mention});
     }
   }
@@ -99,7 +115,7 @@ export function selectMentions(mentions: ActionMention[], size: ConversationSize
     mention => computeConfidence(mention) >= getMinConfidence(size),
   );
   return keepMostConfident(
-    mergeRepeats(keepMostConfident(confidentMentions, MAX_MENTION_COUNT)),
+    mergeRepeats(keepMostConfident(confidentMentions, MAX_MENTION_COUNT), size.speakerCount),
     MAX_ITEM_COUNT,
   );
 }

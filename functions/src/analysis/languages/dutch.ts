@@ -20,9 +20,11 @@ const VERBS = `
   voor|stellen, introduceren, mee|nemen, mee|brengen, terug|brengen, terug|geven, door|geven,
   op|halen, printen, scannen, uploaden, installeren, repareren, testen, uit|zoeken, op|zoeken,
   onderzoeken, bespreken, vergelijken, berekenen, vertalen, aan|melden, in|vullen, toe|voegen,
-  op|pakken, op|nemen`;
+  op|pakken, op|nemen, terug|komen, op|volgen, af|melden, af|geven, vervangen, bedanken,
+  lenen, overleggen, bezorgen, melden, in|schrijven, langs|brengen, samen|vatten`;
 const IRREGULAR_STEMS: Record<string, string> = {
   doen: 'doe',
+  komen: 'kom',
   benaderen: 'benader',
   tekenen: 'teken',
   ondertekenen: 'onderteken',
@@ -67,7 +69,7 @@ export const dutch: LanguageData = {
     newsWords: anyOf`besloten, besluit, afgesproken, goedgekeurd, getekend, gekozen, budget, deadline, verhui\p{L}+, nieuwe baan, promotie, ontslag, pensioen, bruiloft, trouwen, getrouwd, zwanger, baby, geboren, verjaardag, jarig, geopereerd, ziekenhuis, overleden, gekocht, dochter, zoon, moeder, vader, \p{L}*duizend, miljoen, procent`,
     pleasantries: anyOf`bedankt, dank je, hallo, hoi, goedemorgen, hoe gaat, te zien, tot ziens, doei, gefeliciteerd`,
     nounMarkers: anyOf`de, het, een, mijn, jouw, zijn, haar, onze, ons, hun, deze, die`,
-    nonNouns: anyOf`(?:aan|af|op|goed|uit)?ge\p{L}{3,}[dt], besloten, begint, kost, blijft, staat, loopt, opent`,
+    nonNouns: anyOf`(?:aan|af|op|goed|uit)?ge\p{L}{3,}[dt], besloten, begint, kost, blijft, staat, loopt, opent, \p{L}*(?:honderd|duizend), miljoen`,
     modifiers: anyOf`nieuwe?, grote?, kleine?, eerste, volgende, vorige, goede, hele, klaar`,
     vagueNouns: anyOf`dag(?:en)?, week, weken, maand(?:en)?, jaar, tijd, einde?, moment, mensen, euro`,
   },
@@ -107,7 +109,7 @@ export const dutch: LanguageData = {
         'request',
         `${anyOf`(?:kun|kan|wil|zou) (?:je|jij), (?:kunt|wilt|zou) u, (?:kunnen|willen) jullie, (?:je|jij) moet`} {object}{infinitive}(?=$| (?:aan|naar|met|voor|over|bij|om|of) )`,
       ],
-      ['request', `^{present}(?= (?:me|mij|ons)\\b)`],
+      ['request', `^{present}(?: (?:je|jij))?(?= (?:me|mij|ons)\\b)`],
       [
         'plan',
         `${anyOf`(?:we|wij) (?:moeten|gaan|zullen), (?:moeten|laten) we`} {object}{infinitive}`,
@@ -132,9 +134,13 @@ export const dutch: LanguageData = {
     blockers: anyOf`niet, niets, nooit, geen, misschien, ooit, altijd, vaak, meestal, soms, elke, iedere, graag, (?<!van )gisteren`,
     weakVerbs: anyOf`${WEAK_VERBS}`,
     smallTalk: anyOf`
-      (?:zijn|gaan|blijven|slapen|eten|drinken|toegeven|zeggen|werken|opstaan)$, scherm, ^(?:dat |het )?voorstellen, ^(?:iets |wat |af .*)?vragen$,
-      (?:koffie|thee|cappuccino|bier|biertje|water|wijn|salade|soep|zout|suiker|kaart) (?:nemen|bestellen|brengen|halen|\p{L}*geven|doen)`,
+      (?:zijn|gaan|blijven|slapen|eten|drinken|toegeven|zeggen|werken|opstaan)$, scherm, uit naar .*kijken, ^(?!.*\b(?:er|daar|hier)?op\b).*terugkomen, ^(?:dat |het )?voorstellen, ^(?:iets |wat |af .*)?vragen$,
+      (?:koffie|thee|cappuccino|bier|biertje|water|wijn|salade|soep|zout|suiker|kaart) (?:nemen|bestellen|brengen|halen|\p{L}*geven|doen),
+      (?:groeten|groetjes|knuffel|kus) .*(?:sturen|doen)`,
     taskWords: anyOf`\p{L}*sturen, \p{L}*bellen, mailen, appen, boeken, reserveren, betalen, kopen, regelen, weten, \p{L}*(?:rapport|verslag|offerte|voorstel|contract|factuur|presentatie|lijst|afspraak), document(?:en)?, bestand(?:en)?, notulen, cijfers, link, formulier, tickets?, kaartjes, planning, begroting, foto's, e?-?mail, contact, nummer, adres, cadeau, sleutels`,
+    sendingVerbs: anyOf`\p{L}*sturen, verzenden, mailen, appen`,
+    refusals: anyOf`(?:kan|lukt|gaat)(?: ik| me)?(?: helaas)? niet, helaas niet`,
+    retractions: anyOf`laat maar(?! weten), (?:dat )?hoeft niet`,
     objectRewrites: [
       [
         anyOf`^(?:je|jou|u|jullie|me|mij|ons)(?=$| (?:de|het|een|die|dat|mijn|onze|wat|aan|in|over|weten)\b), (?:naar|voor|aan|van) (?:je|jou|me|mij)$, kunnen, willen, later, daarna`,

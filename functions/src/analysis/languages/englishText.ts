@@ -62,7 +62,7 @@ export const englishText: Partial<TextData> = {
     (?<!\b${SUBORDINATOR} )(?:i|we|he|she|they|you)(?='ll|'m|'re|'ve| will| need| have to| gotta| must| should| can\b),
     (?<!\b${SUBORDINATOR} |\b(?:the|that|those|an?)(?: \w+){1,2} )${SUBJECT},
     (?<!\b(?:how|what|where|when|why) )(?:can|could) you, (?<!you |please )remind me, (?<!i |you )don't forget`,
-  danglingWords: anyOf`the, an?, and, or, but, so, because, then, of, to, for, with, by, my, our, your, their, if, which, okay, yeah, thanks`,
+  danglingWords: anyOf`the, an?, and, or, but, so, because, then, of, to, for, with, by, my, our, your, their, if, which, okay, oh, yeah, thanks`,
   newsWords: anyOf`
     decid(?:ed?|ing), decision, agreed, settled on, chose, (?:go|going|went) (?:with|for), approved,
     signed, confirmed, cancell?ed, postponed, deadline, budget, launch(?:ed|es|ing)?, raised, closed,
@@ -78,7 +78,7 @@ export const englishText: Partial<TextData> = {
     congratulations, sorry, hear me, on mute, my screen, weather, traffic, parking, i'll (?:have|take|get) (?:an?|the),
     latte, cappuccino, flat white, catch(?:ing)?[ -]up, let's order, take care, been ages`,
   nounMarkers: anyOf`
-    the, an?, my, your, his, her, its, our, their, these, those, some, any, another, every, each, of,
+    the, an?, my, your, his, her, its, our, their, this, these, those, some, any, another, every, each, of,
     about, for, with, from, on, in, at, two, three, four, five, six, \d+`,
   nonNouns: anyOf`
     (?!family|supply|assembly|rally|reply)\w{3,}ly, \w{2,}[^e]ed, \w+teen, (?:twen|thir|for|fif|six|seven|eigh|nine)ty(?:-\w+)?,
@@ -94,7 +94,7 @@ export const englishText: Partial<TextData> = {
   vagueNouns: anyOf`
     times?, days?, weeks?, weekend, months?, years?, minutes?, hours?, morning, afternoon, evening,
     night, moment, end, start, parts?, points?, ideas?, people, person, place, course, fact, example,
-    case, side, top, rest, couple, number, type, reason, questions?, problems?, news, mess, work, note, self, mind, rush`,
+    case, side, top, rest, couple, number, type, reason, questions?, problems?, news, mess, work, note, self, mind, rush, date`,
   subjectVerbPairs: anyOf`
     \w+[^s']s \w+, \S+ (?!meeting|training|planning|building|wedding|opening|funding|pricing|testing)\w{2,}ing,
     \S+ (?:start|end|open|close|work|run|cost|matter|move|leave|arrive|expire|help|show|sign|pay|play|finishe|launche|retire|graduate|love|prefer|ask|teache|hate|visit|manage|own|lead)s`,

@@ -8,6 +8,7 @@ import {conjugateVerbs, parseVerbTable} from './verbs';
 const WEAK_VERBS =
   'regarder, parler, passer, donner, changer, chercher, trouver, laisser, demander, commencer, jeter, travailler';
 const VERBS = `
+  recommander, signaler, remercier, féliciter, retirer, déplacer, bloquer, évaluer, réclamer,
   adresser, expédier, retourner, préciser, déclarer, enregistrer, télécharger,
   actualiser, consulter, convoquer, négocier, emmener, amener, arroser, ranger, lister,
   envoyer, renvoyer, appeler, rappeler, téléphoner, contacter, recontacter, relancer, transférer,
@@ -50,7 +51,7 @@ function conjugate(verb: string): Verb['forms'] {
 const PRONOUNS = "(?:(?:me|te|se|vous|nous|lui|leur|les?|la|en|y) |[mtls]'){0,2}";
 const JE = "(?:je |j')";
 const I_WILL = anyOf`je (?:vais|dois|devrais|compte)(?: devoir| aller| essayer de)?, je (?:te |vous )?promets d[e'], je m'engage à, je (?:m'occupe|me charge) d[e'], laissez?-moi`;
-const COULD_YOU = anyOf`(?:peux|pourrais|pourras)[ -]tu, (?:pouvez|pourriez)[ -]vous, tu (?:peux|pourrais|pourras|dois), vous (?:pouvez|pourriez), merci d[e'], veuillez`;
+const COULD_YOU = anyOf`(?:peux|pourrais|pourras)[ -]tu, (?:pouvez|pourriez)[ -]vous, tu (?:peux|pourrais|pourras|dois), vous (?:pouvez|pourriez), merci d[e'], veuillez, ça (?:te|vous) dérange(?:rait)? d[e']`;
 const NUMBERS = listOf`une?, deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze, treize, quatorze, quinze`;
 const NUMBER = `\\d{1,2}|${NUMBERS.join('|')}`;
 
@@ -76,7 +77,7 @@ export const french: LanguageData = {
     pleasantries: anyOf`merci, bonjour, salut, au revoir, ça va, te voir, à bientôt, félicitations`,
     nounMarkers: anyOf`le, la, les, l', une?, des, du, de, d', aux?, [mts]on, [mts]a, [mts]es, [nv]otre, [nv]os, leurs?, ce, cet, cette, ces`,
     nounLinks: anyOf`de, d', du`,
-    nonNouns: anyOf`\p{L}+(?:[ae]mment|ai[mt]ent|aient|rai|ront|ez), vraiment, finalement, \p{L}+-(?:moi|tu|vous|nous)`,
+    nonNouns: anyOf`\p{L}+(?:[ae]mment|ai[mt]ent|aient|rai|ront|ez), vraiment, finalement, \p{L}+-(?:moi|tu|vous|nous), vingt, trente, quarante, cinquante, soixante, cents?, mille, millions?`,
     modifiers: anyOf`nouve(?:au|l|lle)x?, grande?, petite?, premi(?:er|ère), prochaine?, derni(?:er|ère), bonne, coûte, ouvre, reste, entre`,
     vagueNouns: anyOf`jours?, semaines?, mois, ans?, années?, temps, moment, matin, soir, fin, gens, personnes, euros`,
   },
@@ -98,6 +99,11 @@ export const french: LanguageData = {
         revenir vers/reviens vers/reviendrai vers/reviendra vers, tenir au courant/tiens au courant/tiendrai au courant/tiendra au courant, soumettre/soumets/soumettrai/soumettra,
         inscrire/inscris/inscrirai/inscrira`,
       ),
+      {infinitive: 'envoyer', forms: {receipt: ['auras', 'aurez', 'recevras', 'recevrez']}},
+      {
+        infinitive: 'se renseigner',
+        forms: {infinitive: ['renseigner'], present: ['renseigne'], future: ['renseignerai']},
+      },
       {
         infinitive: "s'occuper",
         forms: {
@@ -117,7 +123,7 @@ export const french: LanguageData = {
       ],
       [
         'command',
-        `${anyOf`(?:n')?oubliez? pas d[e'], ne pas oublier d[e'], ^pense[rz]? à`} ?${PRONOUNS}{anyVerb}`,
+        `${anyOf`(?:n')?oubliez? pas d[e'], ne pas oublier d[e'], ^pense[rz]? à, fau(?:t|dra) penser à`} ?${PRONOUNS}{anyVerb}`,
       ],
       [
         'promise',
@@ -128,7 +134,12 @@ export const french: LanguageData = {
       ['promise', `${I_WILL} ?${PRONOUNS}{anyVerb}`, 'weak'],
       ['promise', `fau(?:t|dra|drait) que ${JE}${PRONOUNS}{subjunctive}`],
       ['promise', `(?:${JE}|nous )${PRONOUNS}{future}`],
-      ['promise', `${JE}(?!m'appelle|me (?:rappelle|demande|présente|rends))${PRONOUNS}{present}`],
+      [
+        'promise',
+        `${JE}(?!m'appelle|trouve |(?:te |vous )(?:remercie|félicite|recommande|signale)|me (?:rappelle|demande|présente|rends))${PRONOUNS}{present}`,
+      ],
+      ['promise', `^(?:tu|vous) {receipt}(?= (?:le|la|les|mon|ma|mes) )`, 'dated'],
+      ['request', `^(?:tu|vous) (?:me |m'|nous ){imperative}s?`, 'weak'],
       ['promise', `que j'aille {infinitive}`],
       ['request', `${COULD_YOU} ?${PRONOUNS}{infinitive}`],
       ['request', `(?:fau(?:t|dra|drait)|j'aimerais) que (?:tu|vous) ${PRONOUNS}{subjunctive}`],
@@ -150,8 +161,12 @@ export const french: LanguageData = {
     smallTalk: anyOf`
       ^(?:être|avoir|aller|partir|rester|dormir|manger|boire|dîner|déjeuner|avouer|admettre|reposer|rentrer|sortir|voyager),
       ^(?:prendre|commander|apporter|passer|donner)(?: \S+){0,2} (?:café|thé|bière|verre|salade|soupe|sel|sucre|l'addition|carte|dessert|l'eau|croissant),
-      ^(?:dire|rappeler) qu.*, ^dire$, écran, ^passer une? bon(?:ne)?, ^présenter mes, ^faire (?:beau|chaud|froid|du sport)`,
+      ^(?:dire|rappeler) qu.*, ^dire$, écran, ^passer une? bon(?:ne)?, ^présenter mes, ^faire (?:beau|chaud|froid|du sport),
+      ^(?:envoyer|faire|passer|transmettre)(?: \S+){0,2} (?:bis(?:ou|e)s?|bonjour|amitiés)`,
     taskWords: anyOf`envoyer, r?appeler, écrire, réserver, payer, acheter, relancer, revenir vers, rapport, proposition, contrats?, factures?, devis, budget, présentation, documents?, dossier, fichiers?, notes, compte[ -]rendu, résumé, chiffres, lien, liste, formulaire, billets?, rendez-vous, réservation, virement, photos, e?-?mail, coordonnées, numéro, adresse, réunion, cadeau, clés, retour`,
+    sendingVerbs: anyOf`r?envoyer, transmettre, transférer, partager`,
+    refusals: anyOf`je (?:ne )?(?:peux|pourrai) pas, ^impossible`,
+    retractions: anyOf`laissez? tomber, (?:ce n'est |c'est )?pas la peine(?! d)`,
     objectRewrites: [[anyOf`(?:plus tard|ensuite|après|pour (?:toi|vous|moi))$`, '']],
     priorities: {
       low: anyOf`(?:ce n'est |c'est )?pas (?:urgent|pressé), rien ne presse, quand tu (?:peux|pourras), à l'occasion`,

@@ -8,6 +8,7 @@ import {conjugateSeparableVerbs} from './verbs';
 const WEAK_VERBS =
   'machen, geben, nehmen, bringen, holen, lesen, suchen, sprechen, reden, sagen, stellen, schauen, ändern, zahlen';
 const VERBS = `
+  erkundigen, wechseln, aus|tauschen, ab|melden, ab|rechnen, an|fordern, weiter|geben, an|sprechen,
   empfehlen, vermitteln, übermitteln, nach|reichen, aus|arbeiten, ein|planen, an|legen, an|fragen,
   verfassen, bearbeiten, gegen|lesen, sammeln, sortieren, vorbei|schauen, auf|räumen, gießen,
   schicken, senden, mailen, zu|schicken, zu|senden, rüber|schicken, raus|schicken, ab|schicken,
@@ -73,7 +74,7 @@ export const german: LanguageData = {
     nounMarkers: anyOf`der, die, das, de[mns], ein(?:e[mnrs]?)?, [mds]ein(?:e[mnrs]?)?, unser(?:e[mnrs]?)?`,
     // Nouns are capitalized, and a capitalized word is never taken for a modifier.
     modifiers: anyOf`\p{L}+`,
-    nonNouns: anyOf`\p{L}+(?:t|en|em)`,
+    nonNouns: anyOf`\p{L}+(?:t|en|em|zig), \p{L}*tausend`,
     vagueNouns: anyOf`tage?n?, wochen?, monate?n?, jahre?n?, zeit, ende, anfang, abend, uhr, leuten?, euro, prozent, teil, frage`,
   },
   actions: {
@@ -82,6 +83,7 @@ export const german: LanguageData = {
         infinitive: 'schicken',
         forms: {receipt: ['bekommst', 'kriegst', 'bekommen', 'erhalten'], causative: ['zukommen']},
       },
+      {infinitive: 'setzen', forms: {contact: ['setze', 'setz']}},
       ...conjugateSeparableVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate, (verb, particle) =>
         particle ? `${particle}zu${verb}` : `zu ${verb}`,
       ),
@@ -107,6 +109,7 @@ export const german: LanguageData = {
       ['promise', `(?:ich ${MODAL}|^muss|lass mich) {object}{infinitive}`],
       ['promise', `${MODAL} ich {object}{infinitive}`],
       ['promise', `(?:ich (?:muss|werde)|(?:muss|werde) ich) {object}{anyVerb}$`, 'weak'],
+      ['promise', `(?:ich |^){contact}(?=.* in verbindung)`],
       ['promise', `ich (?!empfehle|frage? mich){present}`],
       ['promise', `^{object}{present} ich`],
       ['promise', `(?:ich lasse?|lasse? ich) {object}{causative}`],
@@ -115,7 +118,7 @@ export const german: LanguageData = {
       ['request', `(?:wärst du|wären sie|sei) so (?:lieb|nett|gut),? {object}{marked}`],
       [
         'request',
-        `${anyOf`(?:kannst|könntest|würdest) du, (?:können|könnten|würden) sie, (?:könnt|könntet) ihr, du (?:musst|solltest)`} {object}{infinitive}`,
+        `${anyOf`(?:kannst|könntest|würdest|magst) du, (?:können|könnten|würden) sie, (?:könnt|könntet) ihr, du (?:musst|solltest)`} {object}{infinitive}`,
       ],
       ['request', `^{plural} sie`],
       ['request', `^{secondPerson} du(?= mir| uns)`],
@@ -146,8 +149,12 @@ export const german: LanguageData = {
     smallTalk: anyOf`
       (?:sein|gehen|fahren|fliegen|bleiben|schlafen|essen|trinken|zugeben|gestehen|arbeiten|aufstehen|feiern)$,
       (?:kaffee|tee|cappuccino|bier|wasser|wein|salat|suppe|salz|zucker|speisekarte) (?:nehmen|bestellen|bringen|holen|geben|machen),
-      bildschirm, ^(?:das |es )?(?:gut )?vorstellen, ^(?:etwas |was )?(?:sagen|fragen)$`,
+      bildschirm, ^(?:das |es )?(?:gut )?vorstellen, ^(?:etwas |was )?(?:sagen|fragen|sprechen|reden)$,
+      (?:grüße|gruß|kuss|umarmung) .*(?:schicken|senden)`,
     taskWords: anyOf`\p{L}*schicken, \p{L}*senden, \p{L}+rufen, melden, buchen, reservieren, bezahlen, kaufen, kümmern, bescheid, \p{L}*(?:bericht|angebot|vertrag|rechnung|entwurf|präsentation|unterlagen|protokoll|liste|termin|antrag), dokumente?, dateie?n?, folien, zahlen, link, formular, tickets?, überweisung, fotos, e-mail, mail, kontakt, nummer, adresse, geschenk, schlüssel`,
+    sendingVerbs: anyOf`\p{L}*schicken, \p{L}*senden, mailen, weiterleiten`,
+    refusals: anyOf`(?:geht|kann ich|schaffe ich) (?:leider )?nicht, leider nicht`,
+    retractions: anyOf`vergiss es, hat sich erledigt, nicht nötig`,
     objectRewrites: [
       [
         anyOf`^(?:(?:ich|dir|mir|uns|euch|ihnen|dich|mich|sich|also|aber|danach|außerdem)(?: |$))+, später, jetzt, gerne?, dir, von mir`,

@@ -62,7 +62,7 @@ export const italian: LanguageData = {
     pleasantries: anyOf`grazie, ciao, buongiorno, buonasera, come stai, vederti, a presto, complimenti`,
     nounMarkers: anyOf`il, lo, la, i, gli, le, l', un[ao']?, di, (?:de|a|da|ne|su)(?:l|ll[oae']|i|gli), (?:mi|tu|su|nostr|vostr)[oa], quest[oa]`,
     nounLinks: anyOf`di, del, della`,
-    nonNouns: anyOf`\p{L}+(?:mente|iamo|[ae]ndo|rò|rà|ranno|[aei]va|[aei]r[mtsc]i)`,
+    nonNouns: anyOf`\p{L}+(?:mente|iamo|[ae]ndo|rò|rà|ranno|[aei]va|[aei]r[mtsc]i), \p{L}*(?:cento|mila), mille, milion[ei]`,
     modifiers: anyOf`nuov[oaie], grande, prim[oa], prossim[oa], scors[oa], buon[oa]?, bell[oa], inizia, costa, apre, compie, parte`,
     vagueNouns: anyOf`giorn[oi], settiman[ae], mes[ei], ann[oi], tempo, momento, mattina, sera, fine, gente, persone, euro`,
   },
@@ -70,7 +70,7 @@ export const italian: LanguageData = {
     verbs: [
       ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate),
       {infinitive: 'pensare', forms: {charge: ['penso']}},
-      {infinitive: 'mandare', forms: {debt: ['devo']}},
+      {infinitive: 'mandare', forms: {debt: ['devo'], receipt: ['avrai', 'riceverai']}},
       ...parseVerbTable(
         ['infinitive', 'present', 'future', 'thirdPerson', 'imperative'],
         `
@@ -94,21 +94,23 @@ export const italian: LanguageData = {
         'idiom',
       ],
       ['promise', `^(?=(?:il|l[aeo]|i|gli) |l'){object} (?:[tv]e |glie)?l[oaie] {present|future}`],
+      ['promise', `^(?=d){object} (?:mi|me ne) {present|future} io$`],
       ['promise', `^{object} ?ci {charge} io(?! a \\p{L}+r)`],
       ['promise', `(?:ti|le|vi) {debt}(?= (?:il|l[aeo]|i|gli|quel(?:la)?) )`],
       ['promise', `{present|future}(?= in contatto| sapere| avere| un'occhiata)`, 'idiom'],
       ['promise', `(?:${I_WILL}|posso) {infinitive}${ATTACHED}`],
       ['promise', `${I_WILL} {anyVerb}`, 'weak'],
       ['promise', `{future}`],
+      ['promise', `^{receipt}(?= (?:il|l[aeo]|i|gli) )`, 'dated'],
       [
         'promise',
         `(?!(?:io )?mi (?:chiamo|chiedo|sento|presento))(?:io|${PRONOUN}) ${PRONOUNS}{present}`,
       ],
       ['promise', `^{present}(?= io)`],
-      ['promise', `^{present}`, 'note'],
+      ['promise', `^(?!trovo ){present}`, 'note'],
       [
         'request',
-        `${anyOf`puoi, potresti, potete, potrebbe, ^(?:mi )?può, ti dispiace, devi, ti (?:chiedo|prego) di, riesci a`} {infinitive}${ATTACHED}`,
+        `${anyOf`puoi, potresti, potete, potrebbe, ^(?:mi )?può, ti dispiace, ti va di, devi, ti (?:chiedo|prego) di, riesci a`} {infinitive}${ATTACHED}`,
       ],
       ['request', `^{imperative}(?:mi|ci|gli|mel[oaie])`],
       ['request', `^(?:mi|ci) {secondPerson}`, 'weak'],
@@ -129,8 +131,12 @@ export const italian: LanguageData = {
     smallTalk: anyOf`
       ^(?:essere|stare|andare|partire|restare|dormire|mangiare|bere|cenare|ammettere|scappare|uscire|tornare),
       ^(?:prendere|ordinare|portare|passare|fare)(?: \S+){0,2} (?:caffè|cappuccino|tè|birra|vino|pizza|sale|zucchero|conto|menù|l'acqua|cornetto),
-      ^dire(?: che.*| la verità| una cosa)?$, ^chiedere (?:scusa|una cosa|se), schermo, ^sentire$`,
+      ^dire(?: che.*| la verità| una cosa)?$, ^chiedere (?:scusa|una cosa|se), schermo, ^sentire$,
+      ^(?:mandare|inviare|dare)(?: \S+){0,2} (?:abbraccio|bacio(?:ne)?|baci|salut[oi])`,
     taskWords: anyOf`mandare, inviare, (?:ri)?chiamare, prenotare, pagare, comprare, sapere, relazione, rapporto, report, proposta, contratt[oi], fattur[ae], preventivo, bozza, presentazione, document[oi], file, appunti, verbale, dati, numer[oi], link, lista, modulo, bigliett[oi], appuntamento, prenotazione, bonifico, foto, e?-?mail, contatto, indirizzo, riunione, regalo, chiavi`,
+    sendingVerbs: anyOf`mandare, inviare, girare, inoltrare, spedire`,
+    refusals: anyOf`non (?:posso|riesco|ce la faccio), ^impossibile`,
+    retractions: anyOf`lascia (?:stare|perdere), non serve(?! che)`,
     objectRewrites: [[anyOf`^io, (?:dopo|più tardi|poi|io)$`, '']],
     priorities: {
       low: anyOf`senza fretta, non c'è fretta, con calma, non è urgente, quando puoi`,

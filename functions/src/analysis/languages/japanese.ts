@@ -10,10 +10,10 @@ const VERBAL_NOUNS = `
   集計 対応 追加 発行 手続き フォロー`;
 const GODAN_VERBS = `
   送る 出す 書く 作る 払う 支払う 振り込む 申し込む 買う 返す 渡す 直す 見直す 探す 頼む 取る 受け取る 読む
-  聞く 貸す 話す 誘う 配る 折り返す 目を通す 済ます 行く 持って行く 持っていく やる`;
+  聞く 貸す 話す 誘う 配る 折り返す 目を通す 済ます 寄る 行く 持って行く 持っていく やる`;
 const ICHIDAN_VERBS = `
   調べる まとめる 伝える 届ける 知らせる 仕上げる 終わらせる 決める 確かめる 問い合わせる 押さえる 集める
-  入れる かける 片付ける 見る`;
+  入れる かける 片付ける 教える 見る`;
 
 /** The continuative, te, negative and volitional endings, by dictionary ending. */
 const GODAN_ENDINGS: Record<string, string[]> = {
@@ -29,11 +29,16 @@ function buildVerb(infinitive: string, root: string, endings: string[]): Verb {
     (root + ending).replace(/(行|てい)いて$/, '$1って'),
   ]);
   const noun = infinitive.endsWith('する') ? [root] : stem;
-  return {infinitive, forms: {infinitive: [infinitive], stem, te, negative, volitional, noun}};
+  // Casual speech contracts "送っておく" to "送っとく".
+  const contracted = te.map(form => form.replace(/て$/, 'と').replace(/で$/, 'ど'));
+  return {
+    infinitive,
+    forms: {infinitive: [infinitive], stem, te, contracted, negative, volitional, noun},
+  };
 }
 
 const END = '(?:ね|よ|よね|わ|な|ので|から|が|けど)?$';
-const PLEASE = anyOf`ください, 下さい, (?:もらえ|いただけ|頂け|くれ)(?:ますか|ませんか|ますでしょうか|る|ない|ると助かります)(?:かな)?, もらって(?:も)?いい(?:ですか)?, ほしい(?:です|んです)?`;
+const PLEASE = anyOf`ください, 下さい, (?:もらえ|いただけ|頂け|くれ)(?:ますか|ませんか|(?:ます|ない)でしょうか|る|ない|ると助かります)(?:かな)?, もらって(?:も)?いい(?:ですか)?, ほしい(?:です|んです)?`;
 const NUMBERS = listOf`一, 二, 三, 四, 五, 六, 七, 八, 九, 十, 十一, 十二`;
 const NUMBER = '[0-9０-９]{1,2}|[一二三四五六七八九十]{1,2}';
 
@@ -86,7 +91,7 @@ export const japanese: LanguageData = {
         'promise',
         `^{object}{te}(?:おきます|おく|みます|みる|きます|あげる|おかないと|おかなきゃ)${END}`,
       ],
-      ['promise', `^{object}{stem}と(?:く|きます)${END}`],
+      ['promise', `^{object}{contracted}(?:く|きます)${END}`],
       [
         'promise',
         `^{object}{negative}(?:なきゃ|なくちゃ|ないと|なければ|なくては)(?:いけない|いけません|ならない|なりません)?(?:んです|んだ)?${END}`,
@@ -112,9 +117,12 @@ export const japanese: LanguageData = {
     conditions: anyOf`もし(?!もし), (?:あっ|だっ|当たっ|なっ|でき)たら$, (?<!なけ)れば$, なら$`,
     leadingBlockers: anyOf`なぜ, どうして, どうやって`,
     blockers: anyOf`いつか, いつも, たぶん, 多分, 時々, たまに, よく, 普段, 毎[日朝晩週月年回], 自動`,
-    weakVerbs: anyOf`取る, 読む, 聞く, 話す, 行く, やる, 見る, 入れる, かける, をする, 出す`,
-    smallTalk: anyOf`画面, 自己紹介, (?:コーヒー|お茶|紅茶|ビール|水|ラテ|ケーキ|塩|砂糖|メニュー)[をも]?(?:注文する|頼む|取る|入れる), (?<!取りに|買いに|持って|銀行に|郵便局に|役所に)行く, (?:映画|テレビ)を見る, (?:ゴルフ|テニス|散歩|ゲーム)をする`,
-    taskWords: anyOf`送る, 連絡, 電話, 予約, 払う, 買う, 提出, 資料, 書類, [案約告積求請画]書, 見積, 議事録, レポート, ファイル, データ, リスト, リンク, メール, チケット, 写真, 日程, 原稿, スライド, 準備, 確認, 手配, 手続き, 支払`,
+    weakVerbs: anyOf`取る, 読む, 聞く, 話す, 行く, やる, 見る, 入れる, かける, をする, 出す, 寄る, 教える`,
+    smallTalk: anyOf`画面, 自己紹介, (?:コーヒー|お茶|紅茶|ビール|水|ラテ|ケーキ|塩|砂糖|メニュー)[をも]?(?:注文する|頼む|取る|入れる), (?<!取りに|買いに|返しに|出しに|迎えに|届けに|持って|銀行に|郵便局に|役所に)行く, (?:映画|テレビ)を見る, (?:ゴルフ|テニス|散歩|ゲーム)をする`,
+    taskWords: anyOf`送る, 連絡, 電話, 予約, 払う, 買う, 提出, 資料, 書類, [案約告積求請画]書, 見積, 議事録, レポート, ファイル, データ, リスト, リンク, メール, チケット, 写真, 住所, 連絡先, 日程, 原稿, スライド, 準備, 確認, 手配, 手続き, 支払`,
+    sendingVerbs: anyOf`送る, (?:送付|送信|転送|共有|メール)する`,
+    refusals: anyOf`できません, 無理です, 難しいです`,
+    retractions: anyOf`やっぱり(?:いい|大丈夫|やめ), その必要はありません`,
     objectRewrites: [
       [
         anyOf`(?:私|わたし|僕|俺|こちら)(?:の方|のほう)?(?:が|は|から|で)、?, ^[はにで]?、, ^は, の$`,

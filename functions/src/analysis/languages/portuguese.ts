@@ -35,7 +35,7 @@ function conjugate(verb: string): Verb['forms'] {
 const PRONOUN = '(?:me|te|lhes?|nos|vos)';
 const BEFORE_VERB = `(?:${PRONOUN} )?`;
 const ATTACHED = `(?:-${PRONOUN})?`;
-const I_WILL = anyOf`vou(?: ter (?:que|de)| tentar| precisar)?, irei, tenho (?:que|de), preciso(?: de)?, devo, prometo, fi(?:quei|co) de, deixa(?:-me| eu)`;
+const I_WILL = anyOf`vou(?: ter (?:que|de)| tentar| precisar)?, irei, tenho (?:que|de), preciso(?: de)?, devo, prometo, fi(?:quei|co) (?:de|responsável por), deixa(?:-me| eu)`;
 const NUMBERS = listOf`uma?, dois|duas, três, quatro, cinco, seis, sete, oito, nove, dez, onze, doze, treze, catorze, quinze`;
 const NUMBER = `\\d{1,2}|${NUMBERS.join('|')}`;
 const WEEKDAY_ENDING = '(?:[ -]feira|(?! (?:vez|via|parte|versão|fase|opção)))';
@@ -62,7 +62,7 @@ export const portuguese: LanguageData = {
     pleasantries: anyOf`obrigad[oa], olá, oi, bom dia, boa tarde, tudo bem, te ver, tchau, até logo, parabéns`,
     nounMarkers: anyOf`[dn]?[oa]s?, uma?, de, aos?, às?, pel[oa], meus?, minhas?, [st]eus?, [st]uas?, noss[oa]s?, es[st][ea], sobre, com`,
     nounLinks: anyOf`de, do, da`,
-    nonNouns: anyOf`\p{L}+(?:mente|[aáei]mos|[aei]ram|ava|[aei]ndo|ou|ei|rá|rão|-(?:me|te|se|lhe|nos))`,
+    nonNouns: anyOf`\p{L}+(?:mente|[aáei]mos|[aei]ram|ava|[aei]ndo|ou|ei|rá|rão|-(?:me|te|se|lhe|nos)), vinte, (?:tri|quare|cinque|sesse|sete|oite|nove)nta, cem, mil, milhões`,
     modifiers: anyOf`nov[oa]s?, grande, primeir[oa], próxim[oa], passad[oa], boa, melhor, mesm[oa], custa, abre, fica`,
     vagueNouns: anyOf`dias?, semanas?, mês, meses, anos?, tempo, momento, manhã, tarde, noite, parte, fim, final, pessoas, reais, euros`,
   },
@@ -102,6 +102,7 @@ export const portuguese: LanguageData = {
         `${anyOf`dá (?:para|pra)(?: você)?, podes?, poderias?, podias?, consegues?, (?:você tem|tens) (?:que|de), ^favor`}${ATTACHED} ${BEFORE_VERB}{infinitive}${ATTACHED}`,
       ],
       ['request', `(?:^me|(?:preciso|quero) que(?: você| tu)?(?: me)?) {imperative}s?`],
+      ['request', `^(?:você|tu) (?:me|nos) {imperative}s?`, 'weak'],
       ['request', `^{imperative}-(?:me|nos|lhe)`],
       [
         'plan',
@@ -122,8 +123,12 @@ export const portuguese: LanguageData = {
     smallTalk: anyOf`
       ^(?:ser|estar|ir|ter|querer|ficar|dormir|comer|beber|jantar|almoçar|sair|viajar|descansar|admitir|confessar|dizer|chegar|voltar|chover),
       ^(?:tomar|pedir|trazer|passar|pegar|dar|ver)(?: \S+){0,2} (?:café|cafezinho|chá|cerveja|água|vinho|suco|salada|sal|açúcar|conta|cardápio),
-      ^perguntar uma coisa, ^falar a verdade, tela, ecrã, ^ver$, ^fazer \S+ anos`,
+      ^perguntar uma coisa, ^falar a verdade, tela, ecrã, ^ver$, ^fazer \S+ anos,
+      ^(?:mandar|enviar|dar)(?: \S+){0,2} (?:abraços?|beij(?:inh)?os?|lembranças|cumprimentos)`,
     taskWords: anyOf`enviar, mandar, ligar, telefonar, avisar, reservar, marcar, pagar, comprar, relatórios?, proposta, contratos?, faturas?, boleto, orçamento, apresentação, documentos?, arquivos?, ficheiros?, notas?, ata, resumo, dados, números?, link, lista, planilha, formulário, bilhetes?, passagens, consulta, reserva, pagamento, transferência, pix, fotos, e-?mail, contac?to, endereço, reunião, presente, chaves, retorno`,
+    sendingVerbs: anyOf`(?:re)?enviar, mandar, passar, encaminhar`,
+    refusals: anyOf`não (?:posso|consigo|vou conseguir|vai dar), ^impossível`,
+    retractions: anyOf`deixa (?:pra|para) lá, esquece(?! ), não precisa(?! )`,
     objectRewrites: [[anyOf`^eu, (?:depois|mais tarde|logo|(?:para|pra) (?:você|mim|ti))$`, '']],
     priorities: {
       low: anyOf`sem pressa, não é urgente, quando (?:você )?puder(?:es)?`,

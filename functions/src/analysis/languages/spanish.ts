@@ -8,6 +8,8 @@ import {conjugateVerbs, parseVerbTable} from './verbs';
 const WEAK_VERBS =
   'mirar, hablar, llevar, dejar, sacar, cambiar, tomar, pasar, subir, echar, empezar, cerrar, mover';
 const VERBS = `
+  llenar, grabar, guardar, ordenar, encargar, reclamar, cobrar, ingresar, comentar, informar,
+  inscribir, montar, ajustar, modificar, reagendar, aplazar, negociar, evaluar, confeccionar,
   recomendar, conectar, concertar, facilitar, cotizar, depositar, abonar, registrar, anotar,
   descargar, editar, elaborar, finalizar, validar, reprogramar, felicitar, regar, recopilar,
   enviar, reenviar, mandar, llamar, escribir, contestar, responder, contactar, avisar, compartir,
@@ -64,7 +66,7 @@ function conjugate(verb: string): Verb['forms'] {
 
 const PRONOUNS = '(?:(?:me|te|se|les?|nos|os|l[oa]s?) ){0,2}';
 const ATTACHED = '(?:me|te|se|les?|nos|os)?(?:l[oa]s?)?';
-const I_WILL = anyOf`voy a, (?:tengo|tendré|tendría) que, debo, debería, necesito, he de, prometo, me comprometo a, qued[éo] (?:en|de), me toca, déjame, me (?:encargo|ocupo|encargaré) de`;
+const I_WILL = anyOf`voy a, (?:tengo|tendré|tendría) que, debo, debería, necesito, he de, tengo pendiente, prometo, me comprometo a, qued[éo] (?:en|de), me toca, déjame, me (?:encargo|ocupo|encargaré) de`;
 const COULD_YOU = anyOf`puedes, podés, podrías?, podéis, puede usted, ^(?:me |nos )?puede, te importa(?:ría)?, tienes que`;
 const NUMBERS = listOf`una?, dos|un par de, tres, cuatro, cinco, seis, siete, ocho, nueve, diez, once, doce, trece, catorce, quince`;
 const NUMBER = `\\d{1,2}|${NUMBERS.join('|')}`;
@@ -94,14 +96,14 @@ export const spanish: LanguageData = {
     pleasantries: anyOf`gracias, hola, adiós, buenos días, buenas tardes, qué tal, verte, hasta luego, enhorabuena`,
     nounMarkers: anyOf`el, la, los, las, una?, unos, unas, del?, al, mis?, tus?, sus?, nuestr[oa]s?, est[ea], es[ea], sobre, con`,
     nounLinks: anyOf`de, del`,
-    nonNouns: anyOf`\p{L}+(?:mente|[aei]mos|aron|ieron|aba|ando|iendo|ó|ré|rá|rán|[aei]r(?:me|te|se|l[oae]))`,
+    nonNouns: anyOf`\p{L}+(?:mente|[aei]mos|aron|ieron|aba|ando|iendo|ó|ré|rá|rán|[aei]r(?:me|te|se|l[oae])), veinte, (?:trei|cuare|cincue|sese|sete|oche|nove)nta, \p{L}*cient[oa]s, cien, mil, millones`,
     modifiers: anyOf`nuev[oa]s?, buen[oa]?, gran, primer[oa]?, próxim[oa], pasad[oa], mejor, mism[oa], empieza, cuesta, sigue, cumple, abre`,
     vagueNouns: anyOf`días?, semanas?, mes(?:es)?, años?, tiempo, momento, tarde, noche, parte, fin, final, gente, personas, euros`,
   },
   actions: {
     verbs: [
       ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate),
-      {infinitive: 'enviar', forms: {debt: ['debo']}},
+      {infinitive: 'enviar', forms: {debt: ['debo'], receipt: ['tendrás', 'recibirás']}},
       ...parseVerbTable(
         ['present', 'future', 'thirdPerson', 'imperative', 'accented', 'subjunctive'],
         `
@@ -132,6 +134,7 @@ export const spanish: LanguageData = {
       ['promise', `(?:${I_WILL}|puedo) {infinitive}${ATTACHED}`],
       ['promise', `${I_WILL} {anyVerb}${ATTACHED}`, 'weak'],
       ['promise', `{future}`],
+      ['promise', `^{receipt}(?= (?:el|la|los|las) )(?!.* libres?)`, 'dated'],
       [
         'promise',
         `(?:yo|me(?= encargo| ocupo| pongo)|te|les?|os|l[oa]s?(?<!^la)) (?!me llamo)${PRONOUNS}{present}`,
@@ -161,8 +164,12 @@ export const spanish: LanguageData = {
       ^(?:recomendar|felicitar por|preguntar si), ^presentar$,
       ^(?:ser|estar|ir|tener|llover|dormir|comer|cenar|beber|salir|viajar|descansar|quedar|cumplir|llegar|admitir|reconocer|confesar|pensar|volver),
       ^(?:tomar|pedir|traer|poner|pasar|probar|dar)(?: \S+){0,2} (?:café|té|cerveza|caña|agua|vino|cortado|ensalada|sopa|sal|azúcar|cuenta|carta|menú|postre),
-      ^decir(?: que.*| la verdad| una cosa)?$, ^preguntar (?:algo|una cosa), pantalla, ^pasar (?:un )?buen`,
+      ^decir(?: que.*| la verdad| una cosa)?$, ^preguntar (?:algo|una cosa), pantalla, ^pasar (?:un )?buen,
+      ^(?:mandar|enviar|dar)(?: \S+){0,2} (?:abrazos?|besos?|saludos?|recuerdos)`,
     taskWords: anyOf`enviar, mandar, llamar, escribir, avisar, reservar, pagar, comprar, renovar, informes?, propuesta, contratos?, facturas?, presupuesto, borrador, presentación, documentos?, archivos?, notas, acta, resumen, cifras, datos, números?, enlace, lista, formulario, billetes?, entradas, cita, reserva, pago, transferencia, fotos, correo, contacto, dirección, reunión, regalo, llaves, llamada`,
+    sendingVerbs: anyOf`(?:re)?enviar, mandar, pasar, compartir`,
+    refusals: anyOf`no (?:puedo|podré|voy a poder), ^imposible`,
+    retractions: anyOf`olvídalo, déjalo, no hace falta(?! que)`,
     objectRewrites: [[anyOf`^yo, (?:luego|después|más tarde|yo)$`, '']],
     priorities: {
       low: anyOf`sin prisa, no (?:hay|corre) prisa, no es urgente, cuando puedas`,

@@ -91,7 +91,7 @@ export interface ActionData {
   padding: Pattern;
   /** Subjects other than names that can owe a task. */
   personWords: Pattern;
-  /** A clause with one of these makes itself and its neighbours hypothetical. */
+  /** Conditions and introductions to quoted speech, which rule out their clause and its neighbours. */
   conditions: Pattern;
   /** Negations and question words that rule out the action after them. */
   leadingBlockers: Pattern;
@@ -103,12 +103,23 @@ export interface ActionData {
   smallTalk: Pattern;
   /** Verbs and nouns typical of follow-up work. */
   taskWords: Pattern;
-  /** Applied to a title without its verb. A replacement may contain `{speaker}` or `{listener}`. */
+  /** Infinitives that all mean "send", so that a promise is recognized in another wording. */
+  sendingVerbs: Pattern;
+  /** In the listener's answer, these decline a request. */
+  refusals: Pattern;
+  /** At the start of a sentence, these take back the action before it. */
+  retractions: Pattern;
+  /**
+   * Applied to a title without its verb. A replacement may contain the placeholders `{speaker}`,
+   * `{listener}`, `{speakerPossessive}` and `{listenerPossessive}`.
+   */
   objectRewrites: Rewrite[];
   /** Pronouns in a title that a noun phrase mentioned shortly before can replace. */
   objectPronouns?: {pattern: Pattern; article: string};
   /** What `{speaker}` and `{listener}` become when no name is known. */
   partyNames?: {owner: string; contact: string};
+  /** What `{speakerPossessive}` and `{listenerPossessive}` become. */
+  possessives?: {owner: string; contact: string};
   priorities: {low: Pattern; urgent: Pattern; high: Pattern};
 }
 
