@@ -53,6 +53,7 @@ test('settings', async ({page, account}) => {
   for (const [name, rowName] of Object.entries({
     profile: /^Alex Rossi/,
     export: /^Export everything/,
+    'app-language': /^App language/,
     timezone: /^Time zone/,
     'phone-region': /^Phone region/,
     privacy: 'Privacy policy',

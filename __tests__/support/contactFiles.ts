@@ -4,6 +4,7 @@ import {parseContactFile} from '../../functions/src/import/parseContactFile';
 interface ParseOptions {
   fileName?: string;
   defaultCountry?: string;
+  language?: string;
   mapping?: ColumnMapping;
 }
 

@@ -12,6 +12,20 @@ const VARIANTS = [
 
 const SETTLING_FRAME_COUNT = 20;
 
+/** The specs navigate in English, and the app switches to this BCP 47 tag for each capture. */
+const {SCREENSHOT_LOCALE} = process.env;
+
+/** Changes the phone's language and returns to the app, which then follows it. */
+function setPhoneLocale(page: Page, locale?: string) {
+  return page.evaluate(languageTag => {
+    Object.defineProperty(navigator, 'languages', {
+      value: [languageTag ?? navigator.language],
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, locale);
+}
+
 function waitForAnimationFrames(page: Page) {
   return page.evaluate(async frameCount => {
     for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
@@ -26,14 +40,25 @@ export async function signInForScreenshots(page: Page, account: TestAccount) {
   await signIn(page, account);
 }
 
-/** Saves the current screen as `screenshots/{theme}-{width}/{name}.png`. */
-export async function captureScreen(page: Page, name: string) {
+async function captureVariants(page: Page, name: string, directoryPrefix: string) {
   const devTools = await page.context().newCDPSession(page);
   for (const {colorScheme, width, height, insets} of VARIANTS) {
     await page.emulateMedia({colorScheme});
     await page.setViewportSize({width, height});
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets});
     await waitForAnimationFrames(page);
-    await page.screenshot({path: `screenshots/${colorScheme}-${width}/${name}.png`});
+    await page.screenshot({
+      path: `screenshots/${directoryPrefix}${colorScheme}-${width}/${name}.png`,
+    });
   }
+}
+
+/** Saves the current screen as `screenshots/[{locale}-]{theme}-{width}/{name}.png`. */
+export async function captureScreen(page: Page, name: string) {
+  if (!SCREENSHOT_LOCALE) {
+    return captureVariants(page, name, '');
+  }
+  await setPhoneLocale(page, SCREENSHOT_LOCALE);
+  await captureVariants(page, name, `${SCREENSHOT_LOCALE}-`);
+  await setPhoneLocale(page);
 }

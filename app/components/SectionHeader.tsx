@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from './AppText';
 import {Row, Spacer} from './Layout';
@@ -11,6 +12,7 @@ export interface SectionHeaderProps {
 }
 
 export function SectionHeader({title, count, action}: SectionHeaderProps): ReactElement {
+  const {t} = useTranslation();
   return (
     <Row gap={6} style={styles.header}>
       <AppText role="heading" variant="section">
@@ -18,7 +20,7 @@ export function SectionHeader({title, count, action}: SectionHeaderProps): React
       </AppText>
       {count !== undefined && (
         <AppText variant="section" color="secondary" isTabular>
-          {count}
+          {t('common.number', {value: count})}
         </AppText>
       )}
       <Spacer />

@@ -175,3 +175,9 @@ test('contacts exported as vCard import unchanged', () => {
     {seed: 20270112, numRuns: 150},
   );
 });
+
+test('the labels in the notes are written in the requested language', () => {
+  const card = buildVCard('FN:Maya Chen', 'NICKNAME:May');
+
+  expect(parseFile(card, {language: 'de-AT'}).contacts[0].notes).toBe('Spitzname: May');
+});

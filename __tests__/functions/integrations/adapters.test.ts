@@ -92,3 +92,11 @@ test.each([
     {author: 'bot', text: 'Call Maya · Due today', isTemplate: true},
   ]);
 });
+
+test('a Telegram message has the language of its sender', async () => {
+  const {bots, providers} = await startAdapters();
+  const update = providers.telegram.buildUpdate('1', GREETING);
+  update.message.from.language_code = 'pt-br';
+
+  expect(bots.telegram.parseMessages(update)).toMatchObject([{language: 'pt-br'}]);
+});

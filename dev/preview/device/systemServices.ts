@@ -62,7 +62,7 @@ function readRegionalSettings(): RegionalSettings {
     hour: 'numeric',
   }).resolvedOptions();
   return {
-    languageTags: [locale],
+    languageTags: [...navigator.languages],
     region: new Intl.Locale(locale).maximize().region ?? 'US',
     timeZone,
     uses24HourClock: !hour12,

@@ -8,7 +8,7 @@ import {
   joinParts,
   parsePhotoUri,
 } from '../../../../core/import/rawContacts';
-import type {RawContact} from '../../../../core/import/types';
+import type {DetailLabel, RawContact} from '../../../../core/import/types';
 import {addDateText} from '../parseDateText';
 import {type CardProperty, getParameter, readCards, readComponents, readText} from './readCards';
 
@@ -23,6 +23,17 @@ const METADATA_PROPERTY = new RegExp(
 );
 const VENDOR_PREFIX = /^X-(MS-|EVOLUTION-|KADDRESSBOOK-X-)?/;
 const ANDROID_EVENT_LABELS: Partial<Record<string, string>> = {1: 'anniversary', 3: 'birthday'};
+const TRANSLATED_PROPERTIES = ['assistant', 'manager', 'nickname', 'spouse'] as const;
+
+/** Returns the label in the notes for the property `name`, which has no contact field. */
+function getDefaultLabel(name: string): DetailLabel {
+  const key = TRANSLATED_PROPERTIES.find(property => property === name.toLowerCase());
+  if (key) {
+    return {key};
+  }
+  // A name with digits is a vendor's code, which would mean nothing as a label.
+  return /\d/.test(name) ? '' : capitalize(name.replace(/-/g, ' '));
+}
 
 function readDateText(property: CardProperty): string {
   const omittedYear = getParameter(property, 'X-APPLE-OMIT-YEAR');
@@ -103,12 +114,7 @@ function addProperty(contact: RawContact, property: CardProperty, label: string)
       contact.photoUri ??= parsePhotoUri(property.rawValue);
       return;
     default:
-      // A name with digits is a vendor's code, which would mean nothing as a label.
-      return addDetail(
-        contact,
-        label || (/\d/.test(name) ? '' : capitalize(name.replace(/-/g, ' '))),
-        readText(property),
-      );
+      return addDetail(contact, label || getDefaultLabel(name), readText(property));
   }
 }
 
