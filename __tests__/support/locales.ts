@@ -67,8 +67,9 @@ export function buildUsedKeyPattern(directories: string[]) {
     ([, literal, returnsObjects]) => {
       const parts = literal.split(/\$\{[^}]+\}/);
       const isPrefix = returnsObjects || (parts.length === 1 && literal.includes('.'));
-      // A template that starts with an expression would match nearly every key.
-      return parts[0] ? parts.map(escapeRegExp).join('\\w+') + (isPrefix ? '(\\..+)?' : '') : [];
+      // A template with a word only in its last segment would match nearly every key.
+      const isSpecific = parts[0] !== '' || /\.\w+\./.test(parts[1]);
+      return isSpecific ? parts.map(escapeRegExp).join('\\w+') + (isPrefix ? '(\\..+)?' : '') : [];
     },
   );
   // A plural form or a context follows an underscore.
