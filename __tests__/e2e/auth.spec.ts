@@ -1,5 +1,5 @@
 import {generateId} from '../../core/records/ids';
-import {expect, getButton, getText, goOffline, signIn, test} from '../support/browser';
+import {expect, getButton, getText, goOffline, openTab, signIn, test} from '../support/browser';
 import {buildTask} from '../support/factories';
 
 async function skipOnboarding(page) {
@@ -38,6 +38,7 @@ test('an offline restart shows the cached records', async ({page, account}) => {
   await account.saveRecords({tasks: [buildTask({dueAt: Date.now()})]});
   await signIn(page, account);
   await expect(page.getByRole('checkbox', {name: 'Send the proposal'})).toBeVisible();
+  await openTab(page, 'Tasks');
   await goOffline(page);
 
   await page.goto('/');

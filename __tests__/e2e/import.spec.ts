@@ -35,7 +35,7 @@ test('the owner settles the date order and changes a column', async ({page, acco
   await openImport(page);
 
   await chooseCsv(page, 'Name;Birthday;Works at\nZoë Müller;03/04/1990;Kumo');
-  await openTab(page, 'March 4');
+  await openTab(page, '4 March');
   await getButton(page, /^Works at/).click();
   await getButton(page, 'Company').click();
   await expect(getButton(page, /^Works at.*Company/)).toBeVisible();

@@ -6,7 +6,7 @@ import type {
   RecorderProgress,
 } from '../../app/device/audioServices';
 import type {FilePath} from '../../app/device/fileServices';
-import type {KeyValueStorage} from '../../app/device/systemServices';
+import {createFakeStorage} from '../../dev/device/fakeStorage';
 import {FakeFileSystem} from '../../dev/device/fakeFileSystem';
 import {FakePager} from '../../dev/device/FakePager';
 import {createFakeContactServices} from './device/contactServices';
@@ -16,22 +16,7 @@ import {createFakeAccountServices} from './device/accountServices';
 import {createFakeIntegrationServices} from './device/integrationServices';
 import {createFakeEventModeServices} from './device/eventModeServices';
 
-export function createFakeStorage(rows = new Map<string, string>()): KeyValueStorage {
-  return {
-    getItem: async key => rows.get(key) ?? null,
-    async setItem(key, value) {
-      rows.set(key, value);
-    },
-    async removeItem(key) {
-      rows.delete(key);
-    },
-    getAllKeys: async () => [...rows.keys()],
-    getMany: async keys => Object.fromEntries(keys.map(key => [key, rows.get(key) ?? null])),
-    setMany: async entries =>
-      Object.entries(entries).forEach(([key, value]) => rows.set(key, value)),
-    removeMany: async keys => keys.forEach(key => rows.delete(key)),
-  };
-}
+export {createFakeStorage};
 
 export function createFakeFiles() {
   const files = new Map<string, File>();

@@ -8,7 +8,7 @@ import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {StackHeader} from './Header';
 import {Screen, ScreenSection} from './Screen';
-import {ListSkeleton} from './Skeleton';
+import {CollectionSkeleton} from './CollectionSkeleton';
 
 /** Replaces a screen whose record has been deleted or has not been downloaded yet. */
 export function MissingRecordScreen({collection}: {collection: CollectionName}): ReactElement {
@@ -27,7 +27,7 @@ export function MissingRecordScreen({collection}: {collection: CollectionName}):
         </EmptyState>
       ) : (
         <ScreenSection>
-          <ListSkeleton />
+          <CollectionSkeleton />
         </ScreenSection>
       )}
     </Screen>

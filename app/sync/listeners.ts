@@ -13,7 +13,7 @@ import type {RemoteDatabase, VersionedDocument} from '../services/backend';
 import type {ServerChange, ServerRecords} from './serverRecords';
 
 /** Commits can land out of timestamp order, so a cursor is stored only after this long online. */
-const CURSOR_DELAY_MS = MINUTE_MS;
+export const CURSOR_DELAY_MS = MINUTE_MS;
 const RESTART_DELAY_MS = 10 * SECOND_MS;
 
 export type ListenedCollection = CollectionName | typeof TOMBSTONES;

@@ -69,6 +69,9 @@ export async function loadServerRecords(cache: PersistedCache): Promise<ServerRe
 
   async function writeChangedBuckets(): Promise<void> {
     const bucketKeys = [...changedBucketKeys];
+    if (bucketKeys.length === 0) {
+      return;
+    }
     changedBucketKeys.clear();
     try {
       await bucketTable.write(Object.fromEntries(bucketKeys.map(key => [key, buckets[key]])));

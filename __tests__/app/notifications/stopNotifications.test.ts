@@ -9,7 +9,7 @@ import {
 import {HOUR_MS} from '../../../core/time/durations';
 import {FakeReminderScheduler} from '../../../dev/device/fakeReminderScheduler';
 import {buildRecords, buildTask, buildUser, NOW} from '../../support/factories';
-import {createFakeStorage} from '../../support/fakeDevice';
+import {createFakeStorage} from '../../../dev/device/fakeStorage';
 
 beforeEach(() => jest.useFakeTimers({now: NOW}));
 afterEach(() => jest.useRealTimers());

@@ -3,7 +3,7 @@ import {startListeners} from '../../../app/sync/listeners';
 import {openPersistedCache} from '../../../app/sync/persistedCache';
 import {loadServerRecords} from '../../../app/sync/serverRecords';
 import {buildContact} from '../../support/factories';
-import {createFakeStorage} from '../../support/fakeDevice';
+import {createFakeStorage} from '../../../dev/device/fakeStorage';
 
 jest.useFakeTimers();
 

@@ -12,7 +12,7 @@ import {StackHeader} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {Screen, ScreenSection} from '../../components/Screen';
-import {ListSkeleton} from '../../components/Skeleton';
+import {CollectionSkeleton} from '../../components/CollectionSkeleton';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {createListSelector, selectIsLoaded} from '../../redux/selectors/recordSelectors';
 import {saveUndoableWrites} from '../../redux/thunks/writeThunks';
@@ -71,7 +71,7 @@ export function VocabularyScreen(): ReactElement {
       </ScreenSection>
       {isEmpty && !isLoaded && (
         <ScreenSection>
-          <ListSkeleton />
+          <CollectionSkeleton />
         </ScreenSection>
       )}
       {isEmpty && isLoaded && (

@@ -13,7 +13,7 @@ import {TabHeader} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Screen, ScreenSection} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {ListSkeleton} from '../../components/Skeleton';
+import {CollectionSkeleton} from '../../components/CollectionSkeleton';
 import {useAppSelector} from '../../redux/hooks';
 import {selectContactEntries, selectDeletedContacts} from '../../redux/selectors/contactSelectors';
 import {selectIsLoaded} from '../../redux/selectors/recordSelectors';
@@ -52,7 +52,7 @@ function EmptyContacts(): ReactElement {
     </EmptyState>
   ) : (
     <ScreenSection>
-      <ListSkeleton />
+      <CollectionSkeleton />
     </ScreenSection>
   );
 }

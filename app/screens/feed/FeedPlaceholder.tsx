@@ -7,7 +7,7 @@ import type {FeedFilter} from '../../../core/feed/types';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
-import {ListSkeleton} from '../../components/Skeleton';
+import {CollectionSkeleton} from '../../components/CollectionSkeleton';
 import {useAppSelector} from '../../redux/hooks';
 import {selectIsLoaded} from '../../redux/selectors/recordSelectors';
 
@@ -25,7 +25,7 @@ export function FeedPlaceholder({filter, onClearFilter}: FeedPlaceholderProps): 
   const {height} = useWindowDimensions();
   const isLoaded = useAppSelector(state => selectIsLoaded(state, 'activityItems'));
   if (!isLoaded) {
-    return <ListSkeleton />;
+    return <CollectionSkeleton />;
   }
   return (
     <View style={styles.container}>

@@ -14,7 +14,7 @@ import {IconButton} from '../../components/IconButton';
 import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {Screen, ScreenSection} from '../../components/Screen';
-import {ListSkeleton} from '../../components/Skeleton';
+import {CollectionSkeleton} from '../../components/CollectionSkeleton';
 import {useTheme} from '../../context/ThemeContext';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {ScreenProps} from '../../navigation/types';
@@ -101,7 +101,7 @@ export function NotificationsScreen({navigation}: ScreenProps<'Notifications'>):
     </EmptyState>
   ) : (
     <ScreenSection>
-      <ListSkeleton />
+      <CollectionSkeleton />
     </ScreenSection>
   );
 

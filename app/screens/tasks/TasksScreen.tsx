@@ -9,7 +9,7 @@ import {TabHeader} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Screen, ScreenSection} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {ListSkeleton} from '../../components/Skeleton';
+import {CollectionSkeleton} from '../../components/CollectionSkeleton';
 import {usePreference} from '../../hooks/usePreference';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectIsLoaded} from '../../redux/selectors/recordSelectors';
@@ -51,7 +51,7 @@ export function TasksScreen(): ReactElement {
     if (!isLoaded) {
       return (
         <ScreenSection>
-          <ListSkeleton />
+          <CollectionSkeleton />
         </ScreenSection>
       );
     }

@@ -11,7 +11,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {ListRow} from '../../../components/ListRow';
 import {ScreenSection} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
-import {ListSkeleton} from '../../../components/Skeleton';
+import {CollectionSkeleton} from '../../../components/CollectionSkeleton';
 import {useCapability} from '../../../hooks/useCapability';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useSheet} from '../../../hooks/useSheet';
@@ -115,7 +115,7 @@ export function AgendaList({
   if (events.length === 0 && !isLoaded) {
     return (
       <ScreenSection>
-        <ListSkeleton rowCount={4} />
+        <CollectionSkeleton rowCount={4} />
       </ScreenSection>
     );
   }

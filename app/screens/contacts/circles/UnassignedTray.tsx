@@ -77,7 +77,7 @@ export function UnassignedTray({onOpenList, ...dropProps}: UnassignedTrayProps):
         />
       </Row>
       {contacts.length > 0 ? (
-        <View style={styles.slots}>
+        <View testID="unassigned-contacts" style={styles.slots}>
           {listVisibleContacts(group).map(contact => (
             <AppText
               key={contact.id}
