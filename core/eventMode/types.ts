@@ -3,6 +3,11 @@ export const EVENT_LISTS = ['exhibitors', 'agendaItems', 'participants'] as cons
 /** A collection that the owner fills for one event. */
 export type EventList = (typeof EVENT_LISTS)[number];
 
+export interface ListKey {
+  eventId: string;
+  list: EventList;
+}
+
 interface EventRecord {
   id: string;
   eventId: string;

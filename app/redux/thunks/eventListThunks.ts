@@ -7,7 +7,7 @@ import {
   type ListSource,
 } from '../../../core/eventMode/listImport';
 import {createListItem, getItemLabel} from '../../../core/eventMode/listItems';
-import type {EventList, ListItem, ListItemFields} from '../../../core/eventMode/types';
+import type {EventList, ListItem, ListItemFields, ListKey} from '../../../core/eventMode/types';
 import {getChangedFields} from '../../../core/records/applyWrites';
 import {generateId} from '../../../core/records/ids';
 import {
@@ -27,11 +27,6 @@ import {saveWrites} from './writeThunks';
 
 /** A preference whose value changes with each edit that can change a score. */
 export const LIST_REVISION_KEY = 'eventListRevision';
-
-export interface ListKey {
-  eventId: string;
-  list: EventList;
-}
 
 function getListPath({eventId, list}: ListKey): string {
   return `/events/${eventId}/lists/${list}`;

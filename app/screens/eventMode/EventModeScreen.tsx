@@ -10,6 +10,7 @@ import {ScreenSection} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useTheme} from '../../context/ThemeContext';
 import {useAppSelector} from '../../redux/hooks';
+import {selectEventListRows} from '../../redux/selectors/eventListRows';
 import {selectListItemCount} from '../../redux/selectors/eventModeSelectors';
 import {EventBottomBar} from './EventBottomBar';
 import {EventOverview} from './EventOverview';
@@ -18,7 +19,6 @@ import {EmptyList} from './lists/EmptyList';
 import {ListNotices} from './lists/ListNotices';
 import {ListToolbar} from './lists/ListToolbar';
 import {renderListRow} from './lists/renderListRow';
-import {useListRows} from './lists/useListRows';
 import {MapPreview} from './map/EventMap';
 import {useRanking} from './useRanking';
 import type {EventProps} from './withEvent';
@@ -39,7 +39,9 @@ export function EventModeScreen({
   const [query, setQuery] = useState<string | null>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const ranking = useRanking(event);
-  const rows = useListRows(event.id, list, query ?? '', isMarkedOnly);
+  const rows = useAppSelector(state =>
+    selectEventListRows(state, {eventId: event.id, list}, query ?? '', isMarkedOnly),
+  );
   const itemCount = useAppSelector(state => selectListItemCount(state, event.id, list));
   const position = getEventPosition(event);
   const hasMap = position !== null && query === null;

@@ -1,6 +1,5 @@
-import type {EventList} from '../../../core/eventMode/types';
+import type {EventList, ListKey} from '../../../core/eventMode/types';
 import type {ScreenDefinitions} from '../../navigation/screenDefinitions';
-import type {ListKey} from '../../redux/thunks/eventListThunks';
 import {EncounterScreen} from './encounter/EncounterScreen';
 import {EventModeScreen} from './EventModeScreen';
 import {PeopleMetScreen} from './followUp/PeopleMetScreen';

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SPACING} from '../../../../core/design/tokens';
+import type {ListKey} from '../../../../core/eventMode/types';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Illustration} from '../../../components/Illustration';
@@ -11,7 +12,6 @@ import {ScreenSection} from '../../../components/Screen';
 import {ListSkeleton} from '../../../components/Skeleton';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectIsLoaded} from '../../../redux/selectors/recordSelectors';
-import type {ListKey} from '../../../redux/thunks/eventListThunks';
 import {LIST_ICONS} from './listIcons';
 
 interface EmptyListProps extends ListKey {

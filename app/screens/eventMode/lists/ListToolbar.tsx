@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {SPACING} from '../../../../core/design/tokens';
+import type {ListKey} from '../../../../core/eventMode/types';
 import {ActionSheet} from '../../../components/ActionSheet';
 import {AppText} from '../../../components/AppText';
 import {Chip} from '../../../components/Chip';
@@ -14,7 +15,7 @@ import {useTheme} from '../../../context/ThemeContext';
 import {useSheet} from '../../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {selectListItemCount} from '../../../redux/selectors/eventModeSelectors';
-import {clearList, type ListKey} from '../../../redux/thunks/eventListThunks';
+import {clearList} from '../../../redux/thunks/eventListThunks';
 import {getApiErrorText} from '../../../utils/apiErrorText';
 
 interface ListToolbarProps extends ListKey {

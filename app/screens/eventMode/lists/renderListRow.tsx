@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {ScreenSection} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {useFormatters} from '../../../hooks/useFormatters';
+import type {EventListRow} from '../../../redux/selectors/eventListRows';
 import {AgendaItemCard} from './AgendaItemCard';
 import {ExhibitorCard} from './ExhibitorCard';
 import {PersonCard} from './PersonCard';
-import type {EventListRow} from './useListRows';
 
 function RowContent({row}: {row: EventListRow}): ReactElement {
   const {t} = useTranslation();

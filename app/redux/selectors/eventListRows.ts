@@ -1,23 +1,23 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import {getNextDayStart} from '../../../../core/calendar/agenda';
-import {findOverlaps} from '../../../../core/eventMode/agenda';
+import {getNextDayStart} from '../../../core/calendar/agenda';
+import {findOverlaps} from '../../../core/eventMode/agenda';
 import type {
   AgendaItem,
   EventList,
   Exhibitor,
   ListItem,
+  ListKey,
   Match,
   Participant,
-} from '../../../../core/eventMode/types';
-import {normalizeText, splitQuery} from '../../../../core/text/normalizeText';
-import {useAppSelector} from '../../../redux/hooks';
+} from '../../../core/eventMode/types';
+import {normalizeText, splitQuery} from '../../../core/text/normalizeText';
+import type {RootState} from '../store';
 import {
   selectAgendaItems,
   selectExhibitors,
   selectMatches,
   selectParticipants,
-} from '../../../redux/selectors/eventModeSelectors';
-import type {RootState} from '../../../redux/store';
+} from './eventModeSelectors';
 
 export type EventListRow = {key: string} & (
   | {type: 'exhibitor'; exhibitor: Exhibitor}
@@ -111,7 +111,7 @@ const selectIsMarkedOnly = (
   isMarkedOnly: boolean,
 ): boolean => isMarkedOnly;
 
-export const ROW_SELECTORS: Record<
+const ROW_SELECTORS: Record<
   EventList,
   (state: RootState, eventId: string, query: string, isMarkedOnly: boolean) => EventListRow[]
 > = {
@@ -121,11 +121,11 @@ export const ROW_SELECTORS: Record<
 };
 
 /** `isMarkedOnly` keeps the starred exhibitors or the selected agenda items. */
-export function useListRows(
-  eventId: string,
-  list: EventList,
+export function selectEventListRows(
+  state: RootState,
+  {eventId, list}: ListKey,
   query: string,
   isMarkedOnly: boolean,
 ): EventListRow[] {
-  return useAppSelector(state => ROW_SELECTORS[list](state, eventId, query, isMarkedOnly));
+  return ROW_SELECTORS[list](state, eventId, query, isMarkedOnly);
 }
