@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 import {createTranslator} from '../i18n/createTranslator';
-import en from './locales/en.json';
+import {EVENT_MODE_STRINGS} from './locales';
 
 export const getEventModeTranslator = memoize((language: string) =>
-  createTranslator({en}, {language}),
+  createTranslator(EVENT_MODE_STRINGS, {language}),
 );

@@ -1,0 +1,8 @@
+import de from './de.json';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import pt from './pt.json';
+
+export const EVENT_MODE_STRINGS = {de, en, es, fr, it, pt};
