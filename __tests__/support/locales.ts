@@ -62,7 +62,7 @@ function readSource(directories: string[]) {
  * it, as does a template with `returnObjects`. An expression in a template stands for one segment.
  */
 export function buildUsedKeyPattern(directories: string[]) {
-  const literalPattern = /['`]((?:[\w.]|\$\{[^}]+\})+)['`](, \{\s*returnObjects)?/g;
+  const literalPattern = /['`]((?:[\w.]|\$\{[^}]+\})+)['`](,\s*\{\s*returnObjects)?/g;
   const alternatives = [...readSource(directories).matchAll(literalPattern)].flatMap(
     ([, literal, returnsObjects]) => {
       const parts = literal.split(/\$\{[^}]+\}/);

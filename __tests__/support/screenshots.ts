@@ -22,6 +22,7 @@ function setPhoneLocale(page: Page, locale?: string) {
       value: [languageTag ?? navigator.language],
       configurable: true,
     });
+    window.dispatchEvent(new Event('languagechange'));
     document.dispatchEvent(new Event('visibilitychange'));
   }, locale);
 }

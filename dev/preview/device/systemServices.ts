@@ -70,7 +70,10 @@ function readRegionalSettings(): RegionalSettings {
 }
 
 export function createSystemServices(): SystemServices {
-  const regionalSettings = readRegionalSettings();
+  let regionalSettings = readRegionalSettings();
+  window.addEventListener('languagechange', () => {
+    regionalSettings = readRegionalSettings();
+  });
   return {
     appVersion: version,
     storage: createAsyncStorage('afterword'),
