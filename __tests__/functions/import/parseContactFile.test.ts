@@ -23,6 +23,8 @@ function buildArchive(files) {
 
 test.each([
   ['Android', ANDROID_CHAT],
+  ['Android with no-break spaces', ANDROID_CHAT.replaceAll(' ', '\u00a0')],
+  ['Android with en dashes', ANDROID_CHAT.replaceAll(' - ', ' – ')],
   ['iOS', IOS_CHAT],
 ])('a WhatsApp chat from %s gives its participants', (_platform, chat) => {
   expect(parseFile(chat)).toMatchObject({
@@ -39,6 +41,12 @@ test('a zipped chat also gives the cards that were shared in it', () => {
   });
 
   expect(listNames(archive)).toEqual(['Maya Chen', '', 'Sam']);
+});
+
+test('a .json file with text before the JSON is refused instead of read as a table', () => {
+  const text = '// Export\n{"first_name": "Maya", "last_name": "Chen"}';
+
+  expect(() => parseFile(text, {fileName: 'result.json'})).toThrow('truncated or corrupt');
 });
 
 test("LinkedIn's archive gives its connections", () => {

@@ -56,7 +56,11 @@ function parseTextFile(
   if (text === null || OTHER_DOCUMENT_START.test(text)) {
     throw new ImportRefusedError(/\.xlsx?$/i.test(fileName) ? 'workbook' : 'unsupported_format');
   }
-  return parseExport(text) ?? parseContactTable(text, defaultCountry, mapping);
+  const list = parseExport(text);
+  if (!list && /\.json$/i.test(fileName)) {
+    throw new ImportRefusedError('damaged_file');
+  }
+  return list ?? parseContactTable(text, defaultCountry, mapping);
 }
 
 /** Reads every card, chat and Telegram export or, if there is none, the archive's contact table. */

@@ -14,20 +14,24 @@ const SYSTEM_TEXT_MARK = '\u200e';
 /** On Android, a notice such as `Maya created group "Trip: Rome"` reads as an author and a text. */
 const OPEN_QUOTE = /^[^"“”]*(["“][^"“”]*["”][^"“”]*)*["“„«][^"“”»]*$/;
 
+/** Returns the start of each line, with the plain spaces and dashes that some locales replace. */
+function splitLines(text: string): string[] {
+  return text.split(/[\r\n]+/).map(line =>
+    line
+      .slice(0, LINE_PREFIX_LENGTH)
+      .replace(/\p{Zs}/gu, ' ')
+      .replace(/ \p{Pd} /u, ' - '),
+  );
+}
+
 export function isWhatsAppChat(text: string): boolean {
-  const firstLines = text
-    .slice(0, SAMPLE_LENGTH)
-    .trim()
-    .split(/[\r\n]+/, 2);
+  const firstLines = splitLines(text.slice(0, SAMPLE_LENGTH).trim()).slice(0, 2);
   return firstLines.some(line => MESSAGE_START.test(line));
 }
 
 /** Returns the participants. An export shows a saved name or an unsaved number, never both. */
 export function parseWhatsAppChat(text: string): RawContact[] {
-  const lines = text
-    .split(/[\r\n]+/)
-    .map(line => line.slice(0, LINE_PREFIX_LENGTH))
-    .filter(line => MESSAGE_START.test(line));
+  const lines = splitLines(text).filter(line => MESSAGE_START.test(line));
   const messages = parseMessages(lines.join('\n'), {daysFirst: true});
   const authors = new Set(messages.flatMap(({author}) => author ?? []));
 
