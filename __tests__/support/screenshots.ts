@@ -1,5 +1,6 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import {buildUpdateWrite} from '../../core/records/writes';
+import {listAccessibilityViolations} from './accessibility';
 import {signIn} from './browser';
 import type {TestAccount} from './testAccount';
 
@@ -51,10 +52,13 @@ async function captureVariants(page: Page, name: string, directoryPrefix: string
     await page.screenshot({
       path: `screenshots/${directoryPrefix}${colorScheme}-${width}/${name}.png`,
     });
+    if (width === 390) {
+      expect.soft(await listAccessibilityViolations(page), `${name}, ${colorScheme}`).toEqual([]);
+    }
   }
 }
 
-/** Saves the current screen as `screenshots/[{locale}-]{theme}-{width}/{name}.png`. */
+/** Checks the current screen's labels and contrast, and saves it as `screenshots/[{locale}-]{theme}-{width}/{name}.png`. */
 export async function captureScreen(page: Page, name: string) {
   if (!SCREENSHOT_LOCALE) {
     return captureVariants(page, name, '');
