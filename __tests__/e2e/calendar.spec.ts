@@ -37,7 +37,7 @@ test('acceptance check 7: the briefing of a synced event appears at 60 minutes, 
 
   await dispatchDueJobs(startAt - 60 * MINUTE_MS);
   await expect(getText(page, 'Send the proposal')).toBeVisible();
-  await expect.poll(readBriefing).toBe('Maya Chen: You promised: Send the proposal');
+  await expect.poll(readBriefing).toBe('Maya Chen · You promised: Send the proposal');
   await expect.poll(() => account.listRecords('notifications')).toMatchObject([{kind: 'briefing'}]);
 });
 

@@ -43,7 +43,8 @@ test('the briefing is stored and announced 60 minutes before the start', async (
       }),
     ],
   });
-  const expectedText = 'Maya Chen: You promised: Send the proposal · Last time: Start in February.';
+  const expectedText =
+    'Maya Chen · You promised: Send the proposal · Last time: Start in February.';
 
   await runDueJobs(START_AT - 60 * MINUTE_MS);
 
@@ -70,7 +71,7 @@ test('notes on an earlier meeting count as history', async () => {
   await runDueJobs(START_AT - 60 * MINUTE_MS);
 
   expect(await listNotifications('briefing')).toMatchObject([
-    {body: 'Maya Chen: Wants a discount'},
+    {body: 'Maya Chen · Wants a discount'},
   ]);
 });
 

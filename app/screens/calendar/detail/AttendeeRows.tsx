@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {getAttendeeName} from '../../../../core/calendar/attendees';
 import type {Attendee} from '../../../../core/calendar/types';
 import {getFirstName} from '../../../../core/contacts/names';
 import type {Contact} from '../../../../core/contacts/types';
@@ -80,8 +79,8 @@ export function UnmatchedAttendeeRow({attendee}: {attendee: Attendee}): ReactEle
     <>
       <ListRow
         icon="person-outline"
-        title={getAttendeeName(attendee)}
-        subtitle={attendee.name && attendee.email}
+        title={attendee.name || attendee.email.split('@')[0]}
+        subtitle={attendee.email}
         subtitleLineCount={1}
         trailing={isButtonInline && button}>
         {!isButtonInline && button}

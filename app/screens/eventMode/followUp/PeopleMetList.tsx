@@ -17,7 +17,7 @@ import {Column} from '../../../components/Layout';
 import {ListRow} from '../../../components/ListRow';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {BottomBar, Screen, ScreenSection} from '../../../components/Screen';
-import {ListSkeleton} from '../../../components/Skeleton';
+import {CollectionSkeleton} from '../../../components/CollectionSkeleton';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {selectIsLoaded} from '../../../redux/selectors/recordSelectors';
 import {selectNow} from '../../../redux/slices/environmentSlice';
@@ -98,7 +98,7 @@ export function PeopleMetList({event, people, onStart}: PeopleMetListProps): Rea
           </EmptyState>
         ) : (
           <ScreenSection>
-            <ListSkeleton />
+            <CollectionSkeleton />
           </ScreenSection>
         )}
       </Screen>

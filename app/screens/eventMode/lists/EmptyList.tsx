@@ -9,7 +9,7 @@ import {Button} from '../../../components/Button';
 import {Illustration} from '../../../components/Illustration';
 import {Column, Row} from '../../../components/Layout';
 import {ScreenSection} from '../../../components/Screen';
-import {ListSkeleton} from '../../../components/Skeleton';
+import {CollectionSkeleton} from '../../../components/CollectionSkeleton';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectIsLoaded} from '../../../redux/selectors/recordSelectors';
 import {LIST_ICONS} from './listIcons';
@@ -38,7 +38,7 @@ export function EmptyList({itemCount, query, ...listKey}: EmptyListProps): React
   if (!isLoaded) {
     return (
       <ScreenSection>
-        <ListSkeleton rowCount={4} />
+        <CollectionSkeleton rowCount={4} />
       </ScreenSection>
     );
   }

@@ -74,9 +74,10 @@ function FailureContent({interaction}: {interaction: Interaction}): ReactElement
   const dispatch = useAppDispatch();
   const [isRetrying, setIsRetrying] = useState(false);
   const error = interaction.error ?? 'internal';
+  const isEmptyNote = interaction.kind === 'note' && error === 'no_speech';
   const texts =
     interaction.kind === 'note'
-      ? t(`addNotes.errors.${error === 'no_speech' ? 'noText' : 'internal'}`, {returnObjects: true})
+      ? t(`addNotes.errors.${isEmptyNote ? 'noText' : 'internal'}`, {returnObjects: true})
       : t(`pipeline.errors.${error}`, {returnObjects: true});
 
   async function retryProcessing(): Promise<void> {
@@ -94,12 +95,14 @@ function FailureContent({interaction}: {interaction: Interaction}): ReactElement
         tone="error"
         {...texts}
       />
-      <Button
-        icon="refresh"
-        label={t('common.retry')}
-        isLoading={isRetrying}
-        onPress={retryProcessing}
-      />
+      {!isEmptyNote && (
+        <Button
+          icon="refresh"
+          label={t('common.retry')}
+          isLoading={isRetrying}
+          onPress={retryProcessing}
+        />
+      )}
     </>
   );
 }
