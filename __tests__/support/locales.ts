@@ -5,6 +5,7 @@ import {en} from '../../app/i18n/locales/en';
 import {TRANSLATIONS} from '../../app/i18n/locales/translations';
 import {CALENDAR_STRINGS} from '../../core/calendar/locales';
 import {CARD_STRINGS} from '../../core/card/locales';
+import {EVENT_MODE_STRINGS} from '../../core/eventMode/locales';
 import {IMPORT_STRINGS} from '../../core/import/locales';
 import {NOTIFICATION_STRINGS} from '../../core/notifications/locales';
 import {EXTENSION_STRINGS} from '../../extension/src/popup/locales';
@@ -24,6 +25,11 @@ export const CATALOGS = [
     name: 'import',
     strings: IMPORT_STRINGS,
     directories: ['app/device', 'core/import', 'functions/src/import'],
+  },
+  {
+    name: 'event mode',
+    strings: EVENT_MODE_STRINGS,
+    directories: ['core/eventMode', 'functions/src/eventMode'],
   },
   {name: 'notification', strings: NOTIFICATION_STRINGS, directories: ['core/notifications']},
   {name: 'extension', strings: EXTENSION_STRINGS, directories: ['extension']},
