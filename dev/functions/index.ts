@@ -6,7 +6,12 @@ import {createDevServices} from './devServices';
 
 const services = createDevServices();
 
-export const afterword = createFunctions(services, {secrets: [], minBackoffSeconds: 0.2});
+// The emulator starts a process for each concurrent job.
+export const afterword = createFunctions(services, {
+  secrets: [],
+  minBackoffSeconds: 0.2,
+  maxConcurrentDispatches: 3,
+});
 
 /** The emulator never fires `onSchedule`. The query parameter `now` defaults to the current time. */
 export const runDispatcher = onRequest(async (request, response) => {

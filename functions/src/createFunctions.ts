@@ -21,9 +21,15 @@ import {SECRETS_NAME} from './platform/settings';
 export interface DeploymentOptions {
   secrets: string[];
   minBackoffSeconds: number;
+  /** How many jobs of one queue run at a time. */
+  maxConcurrentDispatches: number;
 }
 
-const PRODUCTION_OPTIONS: DeploymentOptions = {secrets: [SECRETS_NAME], minBackoffSeconds: 30};
+const PRODUCTION_OPTIONS: DeploymentOptions = {
+  secrets: [SECRETS_NAME],
+  minBackoffSeconds: 30,
+  maxConcurrentDispatches: 1000,
+};
 
 /** Each job sends up to `segmentConcurrency` requests; the product is the recognizer's load. */
 const MAX_CONCURRENT_TRANSCRIPTION_JOBS = 4;
@@ -33,7 +39,7 @@ const MAX_JOB_ATTEMPT_COUNT = 30;
 
 export function createFunctions(
   services: Services,
-  {secrets, minBackoffSeconds}: DeploymentOptions = PRODUCTION_OPTIONS,
+  {secrets, minBackoffSeconds, maxConcurrentDispatches}: DeploymentOptions = PRODUCTION_OPTIONS,
 ): object {
   const modules = createModules(services);
   const jobHandlers = modules
@@ -45,7 +51,14 @@ export function createFunctions(
   function createQueueFunction(options: TaskQueueOptions): TaskQueueFunction<Job> {
     const retryConfig = {maxAttempts: MAX_JOB_ATTEMPT_COUNT, minBackoffSeconds};
     return onTaskDispatched<Job>(
-      {secrets, retryConfig, timeoutSeconds: JOB_TIMEOUT_SECONDS, memory: '1GiB', ...options},
+      {
+        secrets,
+        retryConfig,
+        rateLimits: {maxConcurrentDispatches},
+        timeoutSeconds: JOB_TIMEOUT_SECONDS,
+        memory: '1GiB',
+        ...options,
+      },
       request => executeJob(jobHandlers, request.data).catch(throwRedactedError),
     );
   }
