@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SPACING} from '../../core/design/tokens';
-import {AppText} from './AppText';
+import {CenteredMessage} from './CenteredMessage';
 import {Button} from './Button';
 import {FLOATING_BUTTON_CLEARANCE} from './FloatingButton';
 import type {IconName} from './Icon';
@@ -28,12 +28,7 @@ export function EmptyState({
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <Illustration icon={icon} size={illustrationSize} />
       <Column gap={SPACING.small} style={styles.text}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText color="secondary" isCentered>
-          {message}
-        </AppText>
+        <CenteredMessage title={title} message={message} />
       </Column>
       {children}
     </ScrollView>

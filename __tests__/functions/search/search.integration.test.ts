@@ -2,7 +2,7 @@ import {Timestamp} from 'firebase-admin/firestore';
 import times from 'lodash/times';
 import {buildDeleteWrite, buildUpdateWrite} from '../../../core/records/writes';
 import {MINUTE_MS} from '../../../core/time/durations';
-import {countReads} from '../../../dev/bench/search/countReads';
+import {listReadPaths} from '../../../dev/bench/listReadPaths';
 import {getTranscriptRef} from '../../../functions/src/interactions/interactionRefs';
 import {pipelineFinishedJob} from '../../../functions/src/interactions/pipeline/pipelineRuns';
 import {getEntriesRef} from '../../../functions/src/search/indexEntries';
@@ -158,7 +158,7 @@ test('a search with one hit among 100 records costs fewer than 20 reads', async 
   });
   await searchIds('');
 
-  expect(await countReads(() => searchIds('lisbon'))).toBeLessThan(20);
+  expect((await listReadPaths(() => searchIds('lisbon'))).length).toBeLessThan(20);
 });
 
 describe('a transcript with more than 15,000 terms', () => {

@@ -4,10 +4,7 @@ import {StyleSheet} from 'react-native';
 import {MAX_NOTE_TEXT_LENGTH} from '../../../core/analysis/noteLimits';
 import {MAX_INTERACTION_TITLE_LENGTH} from '../../../core/interactions/interactionWrites';
 import {AUTO_LANGUAGE} from '../../../core/interactions/languages';
-import {RowGroup} from '../../components/Card';
-import {ContactPickerRow} from '../../components/ContactPicker';
 import {FormScreen} from '../../components/FormScreen';
-import {LanguageRow} from '../../components/LanguagePicker';
 import {Notice} from '../../components/Notice';
 import {TextField} from '../../components/TextField';
 import {showToast} from '../../components/Toast';
@@ -16,7 +13,10 @@ import {useRecord} from '../../hooks/useRecord';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch} from '../../redux/hooks';
 import {saveNote} from '../../redux/thunks/noteThunks';
-import {OccurredAtRow} from '../interactions/OccurredAtRow';
+import {
+  NewInteractionFields,
+  type NewInteractionValues,
+} from '../interactions/NewInteractionFields';
 import {NoteFileRow} from './NoteFileRow';
 import {useNoteFile} from './useNoteFile';
 
@@ -34,17 +34,17 @@ export function AddNotesScreen({navigation, route}: ScreenProps<'AddNotes'>): Re
   const noteFile = useNoteFile();
   const initialTitle = event?.title.slice(0, MAX_INTERACTION_TITLE_LENGTH) ?? '';
   const [text, setText] = useState('');
-  const [title, setTitle] = useState(initialTitle);
-  const [occurredAt, setOccurredAt] = useState(() =>
-    Math.min(event?.startAt ?? Infinity, Date.now()),
-  );
-  const [contactIds, setContactIds] = useState(route.params?.contactIds ?? []);
-  const [language, setLanguage] = useState(AUTO_LANGUAGE);
+  const [values, setValues] = useState<NewInteractionValues>(() => ({
+    title: initialTitle,
+    occurredAt: Math.min(event?.startAt ?? Infinity, Date.now()),
+    contactIds: route.params?.contactIds ?? [],
+    language: AUTO_LANGUAGE,
+  }));
   const [status, setStatus] = useState<'editing' | 'invalid' | 'saving'>('editing');
   const {file} = noteFile;
   const storedInteraction = useRecord('interactions', file?.interactionId);
   const duplicate = status === 'saving' ? undefined : storedInteraction;
-  const closeScreen = useCloseScreen(text.trim() !== '' || title !== initialTitle);
+  const closeScreen = useCloseScreen(text.trim() !== '' || values.title !== initialTitle);
   const textError = file ? null : validateText(text);
 
   function openInteraction(interactionId: string): void {
@@ -57,13 +57,7 @@ export function AddNotesScreen({navigation, route}: ScreenProps<'AddNotes'>): Re
       return;
     }
     setStatus('saving');
-    const fields = {
-      title: title.trim() || null,
-      eventId: event?.id ?? null,
-      occurredAt,
-      contactIds,
-      language,
-    };
+    const fields = {...values, title: values.title.trim() || null, eventId: event?.id ?? null};
     try {
       openInteraction(await dispatch(saveNote(file ?? text, fields)));
     } catch {
@@ -97,26 +91,7 @@ export function AddNotesScreen({navigation, route}: ScreenProps<'AddNotes'>): Re
       {duplicate ? (
         <Notice icon="information-circle" tone="primary" text={t('addNotes.duplicate')} />
       ) : (
-        <>
-          <TextField
-            label={t('common.title')}
-            placeholder={t('interactions.titlePlaceholder')}
-            maxLength={MAX_INTERACTION_TITLE_LENGTH}
-            value={title}
-            onChangeText={setTitle}
-          />
-          <RowGroup>
-            <OccurredAtRow value={occurredAt} onChange={setOccurredAt} />
-            <ContactPickerRow
-              isMultiple
-              label={t('upload.contactsLabel')}
-              placeholder={t('interactions.linkPeople')}
-              selectedIds={contactIds}
-              onChange={setContactIds}
-            />
-            <LanguageRow language={language} onChange={setLanguage} />
-          </RowGroup>
-        </>
+        <NewInteractionFields values={values} onChange={setValues} />
       )}
     </FormScreen>
   );

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {applyOpacity, RADII, SPACING, type Tone} from '../../../core/design/tokens';
-import {AppText} from '../../components/AppText';
+import {CenteredMessage} from '../../components/CenteredMessage';
 import {Icon, type IconName} from '../../components/Icon';
 import {Column} from '../../components/Layout';
 import {useTheme} from '../../context/ThemeContext';
@@ -26,12 +26,7 @@ export function SettingsIntro({
       <View style={[styles.circle, {backgroundColor: applyOpacity(colors[tone])}]}>
         <Icon name={icon} size={34} color={tone} />
       </View>
-      <AppText role="heading" variant="heading" isCentered>
-        {title}
-      </AppText>
-      <AppText color="secondary" isCentered>
-        {message}
-      </AppText>
+      <CenteredMessage title={title} message={message} />
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {SPACING} from '../../../../core/design/tokens';
-import {AppText} from '../../../components/AppText';
+import {CenteredMessage} from '../../../components/CenteredMessage';
 import {Card} from '../../../components/Card';
 import type {IconName} from '../../../components/Icon';
 import {Illustration} from '../../../components/Illustration';
@@ -17,12 +17,7 @@ export function EmptyPanel({
     <Card>
       <Illustration icon={icon} size={96} />
       <Column gap={SPACING.tiny}>
-        <AppText role="heading" variant="section" isCentered>
-          {title}
-        </AppText>
-        <AppText color="secondary" isCentered>
-          {message}
-        </AppText>
+        <CenteredMessage title={title} titleVariant="section" message={message} />
       </Column>
       {children}
     </Card>

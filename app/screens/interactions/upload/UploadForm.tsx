@@ -2,17 +2,13 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import noop from 'lodash/noop';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MAX_INTERACTION_TITLE_LENGTH} from '../../../../core/interactions/interactionWrites';
 import {getDefaultLanguage} from '../../../../core/interactions/languages';
 import type {InteractionKind} from '../../../../core/interactions/types';
 import {Button} from '../../../components/Button';
 import {RowGroup} from '../../../components/Card';
-import {ContactPickerRow} from '../../../components/ContactPicker';
-import {LanguageRow} from '../../../components/LanguagePicker';
 import {ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
 import {BottomBar, ScrollContent} from '../../../components/Screen';
-import {TextField} from '../../../components/TextField';
 import {showToast} from '../../../components/Toast';
 import {useDevice} from '../../../context/RuntimeContext';
 import {useCloseScreen} from '../../../hooks/useCloseScreen';
@@ -21,7 +17,7 @@ import {useRecord, useUser} from '../../../hooks/useRecord';
 import {useAppDispatch} from '../../../redux/hooks';
 import {type StagedAudio, uploadStagedAudio} from '../../../redux/thunks/audioThunks';
 import {joinLabels} from '../../../utils/joinLabels';
-import {OccurredAtRow} from '../OccurredAtRow';
+import {NewInteractionFields, type NewInteractionValues} from '../NewInteractionFields';
 
 export function UploadForm({
   audio,
@@ -36,13 +32,15 @@ export function UploadForm({
   const {files} = useDevice();
   const {formatDuration} = useFormatters();
   const {locales} = useUser();
-  const [title, setTitle] = useState('');
-  const [occurredAt, setOccurredAt] = useState(Date.now);
-  const [contactIds, setContactIds] = useState<string[]>([]);
-  const [language, setLanguage] = useState(getDefaultLanguage(locales));
+  const [values, setValues] = useState<NewInteractionValues>(() => ({
+    title: '',
+    occurredAt: Date.now(),
+    contactIds: [],
+    language: getDefaultLanguage(locales),
+  }));
   const [isSaving, setIsSaving] = useState(false);
   const isDuplicate = useRecord('interactions', audio.interactionId) !== undefined && !isSaving;
-  const closeScreen = useCloseScreen(title !== '');
+  const closeScreen = useCloseScreen(values.title !== '');
   const megabytes = Math.max(0.1, audio.byteCount / 1024 / 1024);
 
   useEffect(
@@ -64,13 +62,7 @@ export function UploadForm({
     setIsSaving(true);
     try {
       await dispatch(
-        uploadStagedAudio(audio, {
-          kind,
-          title: title.trim() || null,
-          occurredAt,
-          contactIds,
-          language,
-        }),
+        uploadStagedAudio(audio, {...values, kind, title: values.title.trim() || null}),
       );
       openInteraction();
     } catch {
@@ -95,26 +87,7 @@ export function UploadForm({
         {isDuplicate ? (
           <Notice icon="information-circle" tone="primary" text={t('upload.duplicate')} />
         ) : (
-          <>
-            <TextField
-              label={t('common.title')}
-              placeholder={t('interactions.titlePlaceholder')}
-              maxLength={MAX_INTERACTION_TITLE_LENGTH}
-              value={title}
-              onChangeText={setTitle}
-            />
-            <RowGroup>
-              <OccurredAtRow value={occurredAt} onChange={setOccurredAt} />
-              <ContactPickerRow
-                isMultiple
-                label={t('upload.contactsLabel')}
-                placeholder={t('interactions.linkPeople')}
-                selectedIds={contactIds}
-                onChange={setContactIds}
-              />
-              <LanguageRow language={language} onChange={setLanguage} />
-            </RowGroup>
-          </>
+          <NewInteractionFields values={values} onChange={setValues} />
         )}
       </ScrollContent>
       <BottomBar>

@@ -34,7 +34,7 @@ const IRREGULAR_STEMS: Record<string, string> = {
   nodigen: 'nodig',
 };
 
-function conjugate(verb: string): Verb['forms'] {
+function conjugateVerb(verb: string): Verb['forms'] {
   const regularStem = verb
     .slice(0, -2)
     .replace(/(?<![aeiou])([aeou])([^aeiouw])$/, '$1$1$2')
@@ -76,7 +76,7 @@ export const dutch: LanguageData = {
   actions: {
     verbs: [
       {infinitive: 'sturen', forms: {receipt: ['krijg', 'krijgt', 'ontvangt']}},
-      ...conjugateSeparableVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate, (verb, particle) =>
+      ...conjugateSeparableVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugateVerb, (verb, particle) =>
         particle ? `${particle} te ${verb}` : `te ${verb}`,
       ),
     ],

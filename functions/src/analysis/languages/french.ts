@@ -35,7 +35,7 @@ const STRESSED_STEMS: Record<string, string> = {
   gérer: 'gèr',
 };
 
-function conjugate(verb: string): Verb['forms'] {
+function conjugateVerb(verb: string): Verb['forms'] {
   const stem = verb.slice(0, -2);
   const present = `${STRESSED_STEMS[verb] ?? stem.replace(/y$/, 'i')}e`;
   const futureStems = [verb, `${present}r`.replace('envoier', 'enverr')];
@@ -83,7 +83,7 @@ export const french: LanguageData = {
   },
   actions: {
     verbs: [
-      ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate),
+      ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugateVerb),
       ...parseVerbTable(
         ['present', 'future', 'thirdPerson', 'imperative', 'subjunctive'],
         `

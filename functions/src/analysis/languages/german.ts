@@ -37,7 +37,7 @@ const CHANGED_STEMS: Record<string, string> = {
   empfehlen: 'empfiehl',
 };
 
-function conjugate(verb: string): Verb['forms'] {
+function conjugateVerb(verb: string): Verb['forms'] {
   const stem = verb.replace(/e?n$/, '');
   const changedStem = CHANGED_STEMS[verb] ?? stem;
   return {
@@ -84,7 +84,7 @@ export const german: LanguageData = {
         forms: {receipt: ['bekommst', 'kriegst', 'bekommen', 'erhalten'], causative: ['zukommen']},
       },
       {infinitive: 'setzen', forms: {contact: ['setze', 'setz']}},
-      ...conjugateSeparableVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate, (verb, particle) =>
+      ...conjugateSeparableVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugateVerb, (verb, particle) =>
         particle ? `${particle}zu${verb}` : `zu ${verb}`,
       ),
     ],

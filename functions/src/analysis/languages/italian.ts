@@ -19,7 +19,7 @@ const VERBS = `
   ritirare, stampare, caricare, pubblicare, installare, sistemare, riparare, testare, analizzare,
   confrontare, calcolare, creare, compilare, aggiungere, allegare, sollecitare, raccogliere`;
 
-function conjugate(verb: string): Verb['forms'] {
+function conjugateVerb(verb: string): Verb['forms'] {
   const stem = verb.slice(0, -3);
   const isFirstClass = verb.endsWith('are');
   const hardStem = isFirstClass ? stem.replace(/[cg]$/, '$&h').replace(/(?<=[cg])i$/, '') : stem;
@@ -68,7 +68,7 @@ export const italian: LanguageData = {
   },
   actions: {
     verbs: [
-      ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate),
+      ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugateVerb),
       {infinitive: 'pensare', forms: {charge: ['penso']}},
       {infinitive: 'mandare', forms: {debt: ['devo'], receipt: ['avrai', 'riceverai']}},
       ...parseVerbTable(

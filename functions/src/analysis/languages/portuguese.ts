@@ -19,7 +19,7 @@ const VERBS = `
   arranjar, testar, pesquisar, analisar, comparar, calcular, criar, resumir, traduzir, solicitar,
   preencher, adicionar, anexar, contratar, resolver, providenciar, cuidar, tratar, emitir, limpar`;
 
-function conjugate(verb: string): Verb['forms'] {
+function conjugateVerb(verb: string): Verb['forms'] {
   const stem = verb.slice(0, -2);
   const hardStem = verb.endsWith('ar')
     ? stem.replace(/g$/, 'gu').replace(/c$/, 'qu').replace(/ç$/, 'c')
@@ -68,7 +68,7 @@ export const portuguese: LanguageData = {
   },
   actions: {
     verbs: [
-      ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate),
+      ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugateVerb),
       ...parseVerbTable(
         ['present', 'future', 'thirdPerson', 'imperative'],
         `

@@ -40,7 +40,7 @@ const PRESENT_STEMS: Record<string, string> = {
   regar: 'rieg',
 };
 
-function conjugate(verb: string): Verb['forms'] {
+function conjugateVerb(verb: string): Verb['forms'] {
   const stem = PRESENT_STEMS[verb] ?? verb.slice(0, -2);
   const isFirstClass = verb.endsWith('ar');
   const firstPersonStem = isFirstClass
@@ -102,7 +102,7 @@ export const spanish: LanguageData = {
   },
   actions: {
     verbs: [
-      ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugate),
+      ...conjugateVerbs(`${VERBS}, ${WEAK_VERBS}`, conjugateVerb),
       {infinitive: 'enviar', forms: {debt: ['debo'], receipt: ['tendrás', 'recibirás']}},
       ...parseVerbTable(
         ['present', 'future', 'thirdPerson', 'imperative', 'accented', 'subjunctive'],

@@ -4,11 +4,11 @@ import type {Verb} from './types';
 /** Builds verbs from a list of infinitives. Only the first word of an entry is conjugated. */
 export function conjugateVerbs(
   list: string,
-  conjugate: (infinitive: string) => Verb['forms'],
+  conjugateVerb: (infinitive: string) => Verb['forms'],
 ): Verb[] {
   return splitList(list).map(infinitive => {
     const [head, ...complement] = infinitive.split(' ');
-    const forms = Object.entries({infinitive: [head], ...conjugate(head)}).map(
+    const forms = Object.entries({infinitive: [head], ...conjugateVerb(head)}).map(
       ([name, spellings]) => [name, spellings.map(spelling => [spelling, ...complement].join(' '))],
     );
     return {infinitive, forms: Object.fromEntries(forms)};
@@ -30,7 +30,7 @@ export function parseVerbTable(formNames: string[], table: string): Verb[] {
  */
 export function conjugateSeparableVerbs(
   list: string,
-  conjugate: (baseVerb: string) => Verb['forms'],
+  conjugateVerb: (baseVerb: string) => Verb['forms'],
   markInfinitive: (baseVerb: string, particle?: string) => string,
 ): Verb[] {
   return splitList(list).flatMap(entry => {
@@ -38,7 +38,7 @@ export function conjugateSeparableVerbs(
     const infinitive = entry.replace('|', '');
     return [
       {infinitive, forms: {infinitive: [infinitive], marked: [markInfinitive(baseVerb, particle)]}},
-      {infinitive, particle, forms: conjugate(baseVerb)},
+      {infinitive, particle, forms: conjugateVerb(baseVerb)},
     ];
   });
 }

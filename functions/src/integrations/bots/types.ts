@@ -46,7 +46,7 @@ export interface BotAdapter {
   buildPairingUrl(code: string): string;
   isAuthentic(request: Request, rawBody: Buffer): boolean;
   /** Returns the response to a valid subscription handshake. */
-  answerHandshake?(request: Request): string | undefined;
+  verifyHandshake?(request: Request): string | undefined;
   /** Returns the messages of private chats in a webhook's JSON body. */
   parseMessages(body: unknown): BotMessage[];
   /** Resolves to null when the attachment is larger than `maxAttachmentByteCount`. */

@@ -26,11 +26,11 @@ export function createWebhookRoutes({
   }
 
   routes.get('/webhooks/:channel', (request, response) => {
-    const answer = requireBot(request).answerHandshake?.(request);
-    if (answer === undefined) {
+    const challenge = requireBot(request).verifyHandshake?.(request);
+    if (challenge === undefined) {
       throw new HttpError(403, 'invalid_handshake', 'The mode or the verify token is wrong.');
     }
-    response.type('text/plain').send(answer);
+    response.type('text/plain').send(challenge);
   });
 
   routes.post('/webhooks/:channel', async (request, response) => {

@@ -63,7 +63,7 @@ export function createWhatsAppAdapter(settings: WhatsAppSettings): BotAdapter {
       const signature = createHmac('sha256', settings.appSecret).update(rawBody).digest('hex');
       return isSameSecret(request.get('X-Hub-Signature-256'), `sha256=${signature}`);
     },
-    answerHandshake({query}) {
+    verifyHandshake({query}) {
       const isValid =
         query['hub.mode'] === 'subscribe' &&
         isSameSecret(query['hub.verify_token'], settings.verifyToken);
