@@ -6,6 +6,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));
 
 setUpTests();
 configure({asyncUtilTimeout: 5000});

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADII, SPACING} from '../../core/design/tokens';
 import {useSheet} from '../hooks/useSheet';
 import {AppText} from './AppText';
@@ -27,6 +28,7 @@ export function ConfirmDialog({
 }: ConfirmOptions & {onClose: (isConfirmed: boolean) => void}): ReactElement {
   const {t} = useTranslation();
   const dialog = useSheet('open');
+  const insets = useSafeAreaInsets();
 
   function closeDialog(isConfirmed: boolean): void {
     dialog.close(() => onClose(isConfirmed));
@@ -44,14 +46,19 @@ export function ConfirmDialog({
       useNativeDriverForBackdrop
       onBackdropPress={() => closeDialog(false)}
       onBackButtonPress={() => closeDialog(false)}
-      onModalHide={dialog.onClosed}>
-      <Card role="alertdialog" aria-label={title} style={styles.dialog}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText color="secondary" isCentered style={styles.message}>
-          {message}
-        </AppText>
+      {...dialog.modalCallbacks}>
+      <Card
+        role="alertdialog"
+        aria-label={title}
+        style={[styles.dialog, {marginTop: insets.top, marginBottom: insets.bottom}]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+          <AppText role="heading" variant="heading" isCentered>
+            {title}
+          </AppText>
+          <AppText color="secondary" isCentered style={styles.message}>
+            {message}
+          </AppText>
+        </ScrollView>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'filled'}
@@ -68,6 +75,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: {padding: 24, borderRadius: RADII.sheet},
+  dialog: {flexShrink: 1, padding: 24, borderRadius: RADII.sheet},
+  text: {gap: SPACING.gap},
   message: {marginBottom: SPACING.small},
 });

@@ -50,7 +50,7 @@ export function Sheet({
       useNativeDriverForBackdrop
       onBackdropPress={dismissSheet}
       onBackButtonPress={dismissSheet}
-      onModalHide={sheet.onClosed}
+      {...sheet.modalCallbacks}
       style={styles.modal}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View

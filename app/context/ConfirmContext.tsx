@@ -5,6 +5,7 @@ import {
   useCallback,
   useState,
 } from 'react';
+import {Keyboard} from 'react-native';
 import {ConfirmDialog, type ConfirmOptions} from '../components/ConfirmDialog';
 import {useRequiredContext} from './useRequiredContext';
 
@@ -20,10 +21,10 @@ const ConfirmContext = createContext<RequestConfirmation | null>(null);
 
 export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    options => new Promise(resolve => setRequest({options, resolve})),
-    [],
-  );
+  const requestConfirmation = useCallback<RequestConfirmation>(options => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setRequest({options, resolve}));
+  }, []);
 
   function handleClose(isConfirmed: boolean): void {
     setRequest(null);

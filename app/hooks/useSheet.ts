@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
 
 export interface SheetHandle {
   /** `closing` lasts for the exit animation. */
@@ -7,13 +7,21 @@ export interface SheetHandle {
   open: () => void;
   /** iOS cannot present anything while a modal is closing, so pass such work as `afterClose`. */
   close: (afterClose?: () => void) => void;
-  /** For `Sheet` alone. */
-  onClosed: () => void;
+  /** For the `Modal` that presents the sheet. */
+  modalCallbacks: {onDismiss: () => void} | {onModalHide: () => void};
 }
 
 export function useSheet(initialState: SheetHandle['state'] = 'closed'): SheetHandle {
   const [state, setState] = useState(initialState);
   const afterCloseRef = useRef<(() => void) | undefined>(undefined);
+
+  function finishClosing(): void {
+    const afterClose = afterCloseRef.current;
+    afterCloseRef.current = undefined;
+    setState('closed');
+    afterClose?.();
+  }
+
   return {
     state,
     open() {
@@ -24,11 +32,8 @@ export function useSheet(initialState: SheetHandle['state'] = 'closed'): SheetHa
       afterCloseRef.current ??= afterClose;
       setState(currentState => (currentState === 'closed' ? 'closed' : 'closing'));
     },
-    onClosed() {
-      const afterClose = afterCloseRef.current;
-      afterCloseRef.current = undefined;
-      setState('closed');
-      afterClose?.();
-    },
+    // On iOS, `onModalHide` fires while the modal's view controller is still presented.
+    modalCallbacks:
+      Platform.OS === 'ios' ? {onDismiss: finishClosing} : {onModalHide: finishClosing},
   };
 }
