@@ -1,8 +1,14 @@
 import {appleAuth} from '@invertase/react-native-apple-authentication';
 import {GoogleSignin} from '@react-native-google-signin/google-signin';
 import compact from 'lodash/compact';
+import {Platform} from 'react-native';
 import Config from 'react-native-config';
 import type {SocialCredential, SocialSignIn} from '../systemServices';
+
+function isGoogleConfigured(): boolean {
+  const hasPlatformClientId = Platform.OS !== 'ios' || Boolean(Config.GOOGLE_IOS_CLIENT_ID);
+  return Boolean(Config.GOOGLE_WEB_CLIENT_ID) && hasPlatformClientId;
+}
 
 async function authorizeWithGoogle(): Promise<SocialCredential | null> {
   GoogleSignin.configure({
@@ -46,9 +52,6 @@ async function authorizeWithApple(): Promise<SocialCredential | null> {
 }
 
 export const socialSignIn: SocialSignIn = {
-  providers: compact([
-    appleAuth.isSupported && 'apple',
-    Boolean(Config.GOOGLE_WEB_CLIENT_ID) && 'google',
-  ]),
+  providers: compact([appleAuth.isSupported && 'apple', isGoogleConfigured() && 'google']),
   authorize: provider => (provider === 'apple' ? authorizeWithApple() : authorizeWithGoogle()),
 };
