@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import noop from 'lodash/noop';
+import {BackHandler, Platform} from 'react-native';
 import {buildUser} from '../../support/factories';
 import {
   createFakeBackend,
@@ -93,6 +94,19 @@ test('onboarding requests the microphone permission', async () => {
 
   expect(request).toHaveBeenCalledWith('microphone');
 });
+
+if (Platform.OS === 'android') {
+  test('the back button returns to the previous onboarding step', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp({records: {users: []}});
+    await pressButton('Continue');
+    const [, pressBackButton] = addEventListener.mock.lastCall;
+
+    await act(async () => pressBackButton());
+
+    expect(screen.getByLabelText('Step 1 of 3')).toBeOnTheScreen();
+  });
+}
 
 test("the stored time zone follows the phone's", async () => {
   const {getRecords} = await renderApp({records: {users: [buildUser({timezone: 'Asia/Tokyo'})]}});

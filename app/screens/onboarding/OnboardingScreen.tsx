@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {RADII, SIZES, SPACING} from '../../../core/design/tokens';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -38,6 +38,17 @@ export function OnboardingScreen(): ReactElement {
   const {locales} = useUser();
   const [stepIndex, setStepIndex] = useState(0);
   const currentStep = STEPS[stepIndex];
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || stepIndex === 0) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
 
   function advanceStep(): void {
     if (stepIndex < STEPS.length - 1) {
@@ -81,7 +92,7 @@ export function OnboardingScreen(): ReactElement {
         {STEPS.map(step => (
           <Column key={step} gap={0} isFlexible>
             <ScreenSection style={styles.heading}>
-              <AppText role="heading" variant="title">
+              <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
                 {t(`onboarding.${step}.title`)}
               </AppText>
               <AppText color="secondary">{t(`onboarding.${step}.message`)}</AppText>
