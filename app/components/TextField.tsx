@@ -49,6 +49,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const {colors, scheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const {height, maxHeight} = StyleSheet.flatten(style) ?? {};
   const validBorderColor = isFocused ? colors.primary : colors.divider;
   return (
     <Field label={label} error={error}>
@@ -65,6 +66,8 @@ export function TextField({
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.secondary}
+          // On iOS, a form scrolls to the caret only when the multiline field itself does not scroll.
+          scrollEnabled={Boolean(height ?? maxHeight)}
           selectionColor={colors.primary}
           onFocus={event => {
             setIsFocused(true);
