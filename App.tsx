@@ -4,7 +4,6 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {ErrorBoundary} from './app/components/ErrorBoundary';
-import {ToastHost} from './app/components/Toast';
 import {ConfirmProvider} from './app/context/ConfirmContext';
 import {RuntimeContext} from './app/context/RuntimeContext';
 import {ThemeProvider} from './app/context/ThemeContext';
@@ -23,7 +22,6 @@ export function App({runtime}: {runtime: Runtime}): ReactElement {
                 <ConfirmProvider>
                   <RootNavigator sessionState={sessionState} />
                 </ConfirmProvider>
-                <ToastHost />
               </ErrorBoundary>
             </ThemeProvider>
           </I18nextProvider>

@@ -46,7 +46,13 @@ export function createFakeBackend(
     changePassword: jest.fn(),
     signOut: async () => notifyAccount(null),
   };
-  return {auth, api, database, connectAccount: () => ({api, database})};
+  return {
+    auth,
+    api,
+    database,
+    connectAccount: () => ({api, database}),
+    completeSignIn: async () => notifyAccount(ACCOUNT),
+  };
 }
 
 /** Lets pending promises, animations and sheet transitions finish. */

@@ -55,12 +55,14 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastMessage {...props} />,
 };
 
+/** `RootNavigator` keeps it above the keyboard, because `avoidKeyboard` works only on iOS. */
 export function ToastHost(): ReactElement {
   return (
     <Toast
       type="message"
       config={TOAST_CONFIG}
       position="bottom"
+      avoidKeyboard={false}
       bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
     />
   );

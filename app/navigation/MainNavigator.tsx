@@ -11,6 +11,7 @@ import {stackScreens} from './stackScreens';
 import {StatusBanners} from './StatusBanners';
 import {TABS} from './TabNavigator';
 import type {RootStackParamList} from './types';
+import type {LinkSource} from './useLinkSource';
 import {useNavigationTheme} from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -37,12 +38,12 @@ function renderLayout({
   return <StatusBanners routeName={state.routes[state.index].name}>{children}</StatusBanners>;
 }
 
-export function MainNavigator(): ReactElement {
+export function MainNavigator({linkSource}: {linkSource: LinkSource}): ReactElement {
   const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
-      linking={LINKING}
+      linking={{...LINKING, ...linkSource}}
       onReady={() => setIsReady(true)}>
       <Stack.Navigator
         initialRouteName="Tabs"

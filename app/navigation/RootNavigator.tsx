@@ -1,7 +1,8 @@
 import {type ReactElement, useEffect} from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {Provider} from 'react-redux';
 import {CrashScreen} from '../components/ErrorBoundary';
+import {ToastHost} from '../components/Toast';
 import {SessionContext} from '../context/SessionContext';
 import {useTheme} from '../context/ThemeContext';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
@@ -13,8 +14,9 @@ import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import type {SessionState} from '../session/sessionManager';
 import {AuthNavigator} from './AuthNavigator';
 import {MainNavigator} from './MainNavigator';
+import {type LinkSource, useLinkSource} from './useLinkSource';
 
-function SignedInContent(): ReactElement {
+function SignedInContent({linkSource}: {linkSource: LinkSource}): ReactElement {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const isLoaded = useAppSelector(state => selectIsLoaded(state, 'users'));
@@ -25,10 +27,11 @@ function SignedInContent(): ReactElement {
   if (isOnboarded === undefined) {
     return <SplashScreen isWaitingForNetwork={!isOnline} />;
   }
-  return isOnboarded ? <MainNavigator /> : <OnboardingScreen />;
+  return isOnboarded ? <MainNavigator linkSource={linkSource} /> : <OnboardingScreen />;
 }
 
 function SessionContent({sessionState}: {sessionState: SessionState}): ReactElement {
+  const linkSource = useLinkSource();
   switch (sessionState.status) {
     case 'loading':
       return <SplashScreen />;
@@ -41,7 +44,7 @@ function SessionContent({sessionState}: {sessionState: SessionState}): ReactElem
       return (
         <Provider key={services.account.id} store={store}>
           <SessionContext value={services}>
-            <SignedInContent />
+            <SignedInContent linkSource={linkSource} />
           </SessionContext>
         </Provider>
       );
@@ -56,7 +59,10 @@ export function RootNavigator({sessionState}: {sessionState: SessionState}): Rea
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.root, {backgroundColor: colors.background}]}>
-      <SessionContent sessionState={sessionState} />
+      <View style={styles.root}>
+        <SessionContent sessionState={sessionState} />
+        <ToastHost />
+      </View>
     </KeyboardAvoidingView>
   );
 }
