@@ -18,8 +18,7 @@ import {createFakeEventModeServices} from './device/eventModeServices';
 
 export {createFakeStorage};
 
-export function createFakeFiles() {
-  const files = new Map<string, File>();
+export function createFakeFiles(files = new Map<string, File>()) {
   return new FakeFileSystem({
     get: async path => files.get(path),
     async set(path, file) {
@@ -38,6 +37,10 @@ class FakeAudioRecorder implements AudioRecorder {
   private current: {path: FilePath; onProgress: (progress: RecorderProgress) => void} | null = null;
 
   constructor(private readonly files: FakeFileSystem) {}
+
+  get isRecording() {
+    return this.current !== null;
+  }
 
   async start(path: FilePath, onProgress: (progress: RecorderProgress) => void) {
     this.current = {path, onProgress};
@@ -93,8 +96,8 @@ function createFakeNetwork() {
 async function resolveImmediately() {}
 
 /** In-memory `DeviceServices`. Tests observe or replace single methods with `jest.spyOn`. */
-export function createFakeDevice() {
-  const files = createFakeFiles();
+export function createFakeDevice(filesByPath?: Map<string, File>) {
+  const files = createFakeFiles(filesByPath);
   return {
     ...createFakeContactServices(),
     ...createFakeNotificationServices(),

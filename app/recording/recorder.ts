@@ -9,6 +9,7 @@ import {
   type RecordingStatus,
 } from '../redux/slices/recordingSlice';
 import type {Messages} from '../session/sessionServices';
+import {createQueueWorker} from '../utils/queueWorker';
 import {createSerialExecutor} from '../utils/serialExecutor';
 import {PartRecorder} from './partRecorder';
 import type {RecordingDraft, RecordingDrafts} from './recordingDrafts';
@@ -42,6 +43,7 @@ export class Recorder {
   private active: ActiveRecording | null = null;
   private checkTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly runSerially = createSerialExecutor();
+  private readonly recoveryWorker = createQueueWorker(() => this.finishDrafts().then(() => false));
 
   constructor(private readonly options: RecorderOptions) {}
 
@@ -98,7 +100,7 @@ export class Recorder {
     });
   }
 
-  /** Saves the recording. If that fails, its draft stays for `recoverDrafts`. */
+  /** Saves the recording. If that fails, its draft stays and the save is retried. */
   stop(): Promise<void> {
     return this.runWhileActive(active => this.saveRecording(active));
   }
@@ -110,7 +112,17 @@ export class Recorder {
   }
 
   /** Queues the audio of recordings that a killed app or a failed save left behind. */
-  recoverDrafts(): Promise<void> {
+  async recoverDrafts(): Promise<void> {
+    await this.finishDrafts().catch(() => this.handleSaveFailure());
+  }
+
+  /** Saves a recording in progress, and stops retrying failed saves. */
+  close(): Promise<void> {
+    this.recoveryWorker.stop();
+    return this.stop();
+  }
+
+  private finishDrafts(): Promise<void> {
     const {drafts, messages} = this.options;
     return this.runSerially(async () => {
       for (const draft of await drafts.list()) {
@@ -118,7 +130,13 @@ export class Recorder {
           messages.showToast({text: messages.t('recording.recovered')});
         }
       }
-    }).catch(() => messages.showToast({text: messages.t('recording.saveFailed'), tone: 'error'}));
+    });
+  }
+
+  private handleSaveFailure(): void {
+    const {messages} = this.options;
+    messages.showToast({text: messages.t('recording.saveFailed'), tone: 'error'});
+    this.recoveryWorker.run();
   }
 
   private runWhileActive(command: (active: ActiveRecording) => Promise<void>): Promise<void> {
@@ -160,7 +178,7 @@ export class Recorder {
       if (!(await drafts.finish({...draft, durationSec: Math.ceil(parts.elapsedMs / SECOND_MS)}))) {
         messages.showToast({text: messages.t('recording.empty')});
       }
-    }).catch(() => messages.showToast({text: messages.t('recording.saveFailed'), tone: 'error'}));
+    }).catch(() => this.handleSaveFailure());
   }
 
   /** Joining the parts needs as much space again as they occupy. */

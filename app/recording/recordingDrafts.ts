@@ -1,10 +1,12 @@
 import sortBy from 'lodash/sortBy';
 import type {NewInteractionFields} from '../../core/interactions/interactionWrites';
+import {AUTO_LANGUAGE} from '../../core/interactions/languages';
 import type {FilePath, FileSystem} from '../device/fileServices';
 import {getDocumentsDirectory} from '../session/accountDirectories';
 import type {Table} from '../sync/persistedCache';
 import {appendFile} from '../utils/appendFile';
-import {getUploadPath, type UploadQueue} from './uploadQueue';
+import {getUploadPath} from './uploadFiles';
+import type {UploadQueue} from './uploadQueue';
 
 /** A recording that has started and is not yet in the upload queue. It is stored before any audio. */
 export type RecordingDraft = Required<Omit<NewInteractionFields, 'channel'>>;
@@ -20,6 +22,7 @@ export interface RecordingDrafts {
 }
 
 interface RecordingDraftsOptions {
+  ownerId: string;
   table: Table<RecordingDraft>;
   files: FileSystem;
   fileExtension: string;
@@ -28,6 +31,21 @@ interface RecordingDraftsOptions {
 
 function getPartsDirectory({ownerId, id}: RecordingDraft): FilePath {
   return `${getDocumentsDirectory(ownerId)}/recordings/${id}`;
+}
+
+/** Replaces a damaged row, whose key still names the directory of the audio. */
+function createFallbackDraft(ownerId: string, id: string): RecordingDraft {
+  return {
+    id,
+    ownerId,
+    kind: 'recording',
+    language: AUTO_LANGUAGE,
+    occurredAt: Date.now(),
+    contactIds: [],
+    eventId: null,
+    title: null,
+    durationSec: 0,
+  };
 }
 
 /** A file appears at `targetPath` only when it is complete. */
@@ -53,6 +71,7 @@ async function joinParts(
 }
 
 export function createRecordingDrafts({
+  ownerId,
   table,
   files,
   fileExtension,
@@ -64,7 +83,10 @@ export function createRecordingDrafts({
   }
 
   return {
-    list: async () => Object.values((await table.readAll()).rows),
+    async list() {
+      const {rows, damagedKeys} = await table.readAll(({id}) => typeof id === 'string');
+      return [...Object.values(rows), ...damagedKeys.map(id => createFallbackDraft(ownerId, id))];
+    },
     save: draft => table.write({[draft.id]: draft}),
     getPartPath: (draft, partIndex) => `${getPartsDirectory(draft)}/${partIndex}.${fileExtension}`,
     async finish(draft) {
@@ -72,11 +94,12 @@ export function createRecordingDrafts({
       if (!(await files.exists(path))) {
         await joinParts(files, getPartsDirectory(draft), path);
       }
+      await files.deletePath(getPartsDirectory(draft));
       const hasAudio = await files.exists(path);
       if (hasAudio) {
         await uploadQueue.enqueue(draft, path);
       }
-      await deleteDraft(draft);
+      await table.remove(draft.id);
       return hasAudio;
     },
     delete: deleteDraft,

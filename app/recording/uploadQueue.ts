@@ -1,4 +1,5 @@
 import type {Dispatch} from '@reduxjs/toolkit';
+import noop from 'lodash/noop';
 import pick from 'lodash/pick';
 import {getFileExtension} from '../../core/interactions/audioLimits';
 import {
@@ -10,19 +11,16 @@ import type {FilePath} from '../device/fileServices';
 import {uploadAdded, uploadProgressed, uploadRemoved} from '../redux/slices/uploadsSlice';
 import {ApiError} from '../services/apiClient';
 import {type TransferServices, uploadFile} from '../services/fileTransfer';
-import {getDocumentsDirectory} from '../session/accountDirectories';
-import type {Table} from '../sync/persistedCache';
 import type {WriteQueue} from '../sync/writeQueue';
 import {createQueueWorker} from '../utils/queueWorker';
 import {getCachedAudioPath, trimAudioCache} from './audioCache';
-
-interface Upload {
-  fields: NewInteractionFields;
-  path: FilePath;
-}
+import {listUploads, type Upload} from './uploadFiles';
 
 export interface UploadQueue {
-  /** Creates the interaction and uploads the file at `path`, which comes from `getUploadPath`. */
+  /**
+   * Creates the interaction and uploads the file at `path`, which comes from `getUploadPath`.
+   * Resolves when `fields` are persisted; both are sent in either case.
+   */
   enqueue(fields: NewInteractionFields, path: FilePath): Promise<void>;
   /** Stops the upload of a deleted interaction and deletes its file. */
   cancel(interactionId: string): Promise<void>;
@@ -31,23 +29,21 @@ export interface UploadQueue {
 }
 
 interface UploadQueueOptions extends TransferServices {
-  table: Table<Upload>;
+  ownerId: string;
   writeQueue: WriteQueue;
   dispatch: Dispatch;
 }
 
-export function getUploadPath(ownerId: string, interactionId: string, extension: string): FilePath {
-  return `${getDocumentsDirectory(ownerId)}/uploads/${interactionId}.${extension}`;
-}
-
 export async function loadUploadQueue({
-  table,
+  ownerId,
   api,
   files,
   writeQueue,
   dispatch,
 }: UploadQueueOptions): Promise<UploadQueue> {
   const uploads = new Map<string, Upload>();
+  /** The uploads whose interaction has been queued since the launch. */
+  const enqueuedIds = new Set<string>();
   const worker = createQueueWorker(sendNextUpload);
 
   function addUpload(upload: Upload): void {
@@ -55,21 +51,18 @@ export async function loadUploadQueue({
     dispatch(uploadAdded({id: upload.fields.id, path: upload.path, fraction: 0}));
   }
 
-  async function removeUpload(id: string): Promise<void> {
+  function removeUpload(id: string): void {
     uploads.delete(id);
+    enqueuedIds.delete(id);
     dispatch(uploadRemoved(id));
-    await table.remove(id);
   }
 
-  async function cancelUpload(id: string): Promise<void> {
-    const upload = uploads.get(id);
-    if (upload) {
-      await removeUpload(id);
-      await files.deletePath(upload.path);
-    }
+  async function deleteUpload({fields, path}: Upload): Promise<void> {
+    removeUpload(fields.id);
+    await files.deletePath(path);
   }
 
-  /** After a discarded creation, creates the interaction without the owner's optional fields. */
+  /** After a lost or discarded creation, creates the interaction without its optional fields. */
   async function restoreInteraction({fields}: Upload): Promise<void> {
     const isQueued = writeQueue
       .getOperations()
@@ -80,19 +73,19 @@ export async function loadUploadQueue({
     }
   }
 
-  async function sendUpload({fields: {id, ownerId, kind}, path}: Upload): Promise<void> {
+  async function sendUpload({fields: {id, kind}, path}: Upload): Promise<void> {
     await writeQueue.waitUntilSent();
     await uploadFile({api, files}, id, path, fraction =>
       dispatch(uploadProgressed({id, changes: {fraction}})),
     );
     await api.request('POST', `/interactions/${id}/submit`);
-    await removeUpload(id);
     if (kind === 'note') {
       await files.deletePath(path);
     } else {
       await files.moveFile(path, getCachedAudioPath(ownerId, `${id}.${getFileExtension(path)}`));
-      await trimAudioCache(files, ownerId);
     }
+    removeUpload(id);
+    await trimAudioCache(files, ownerId);
   }
 
   async function sendNextUpload(): Promise<boolean> {
@@ -105,8 +98,11 @@ export async function loadUploadQueue({
       await sendUpload(upload);
     } catch (error) {
       const code = error instanceof ApiError ? error.code : null;
-      if (code === 'deleted' || !uploads.has(id)) {
-        await cancelUpload(id);
+      if (uploads.get(id) !== upload) {
+        return true;
+      }
+      if (code === 'deleted' || !(await files.exists(upload.path))) {
+        await deleteUpload(upload);
         return true;
       }
       // Moves the upload to the end of the queue, so that it does not block the others.
@@ -120,21 +116,29 @@ export async function loadUploadQueue({
     return true;
   }
 
-  Object.values((await table.readAll()).rows).forEach(addUpload);
+  (await listUploads(files, ownerId)).forEach(addUpload);
   worker.run();
 
   return {
-    async enqueue(fields, path) {
-      const upload = {fields, path};
-      await table.write({[fields.id]: upload});
+    enqueue(fields, path) {
+      if (enqueuedIds.has(fields.id)) {
+        return writeQueue.flush();
+      }
       const persistence = writeQueue.enqueue(
         buildInteractionCreationWrites(createInteraction(fields)),
       );
-      addUpload(upload);
+      enqueuedIds.add(fields.id);
+      addUpload({fields, path});
       worker.run();
-      await persistence;
+      return persistence;
     },
-    cancel: cancelUpload,
+    async cancel(interactionId) {
+      const upload = uploads.get(interactionId);
+      if (upload) {
+        // Until the deletion is persisted or sent, a kill brings the interaction back.
+        await writeQueue.flush().then(() => deleteUpload(upload), noop);
+      }
+    },
     sendNow: worker.run,
     stop: worker.stop,
   };

@@ -49,8 +49,8 @@ export interface RemoteDatabase {
   listen(collection: string, afterVersion: number, observer: CollectionObserver): Unsubscribe;
   /** Commits `writes` atomically, at most once for `operationId`. */
   commit(operationId: string, writes: Write[]): Promise<void>;
-  /** Calls `onDelivered` once the listeners have delivered what the operation changed. */
-  watchReceipt(operationId: string, onDelivered: () => void): Unsubscribe;
+  /** Calls `onDelivered` once the running listeners have delivered what the operation changed. */
+  watchReceipt(operationId: string, onDelivered: () => void, onError: () => void): Unsubscribe;
   /** Rejects when offline, as does `readCollection`. */
   readDocument<Data>(path: string): Promise<Data | undefined>;
   readCollection<Data>(path: string): Promise<Data[]>;

@@ -9,9 +9,9 @@ import {
 } from 'firebase/firestore';
 import omit from 'lodash/omit';
 import {type AnyRecord, getRecordPath} from '../../core/records/collections';
-import {planMutations} from '../../core/records/planMutations';
 import type {Write} from '../../core/records/writes';
 import {DAY_MS} from '../../core/time/durations';
+import {planOperation} from '../sync/planOperation';
 import {WriteRejectedError} from './backend';
 
 const RECEIPT_LIFETIME_MS = 180 * DAY_MS;
@@ -27,7 +27,7 @@ async function stageWrites(
   ownerId: string,
   writes: Write[],
 ): Promise<void> {
-  const mutations = await planMutations(ownerId, writes, async path => {
+  const mutations = await planOperation(ownerId, writes, async path => {
     const snapshot = await transaction.get(doc(firestore, path));
     return snapshot.exists() ? (omit(snapshot.data(), 'updatedAt') as AnyRecord) : undefined;
   });

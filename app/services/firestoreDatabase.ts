@@ -7,7 +7,6 @@ import {
   getDocsFromServer,
   onSnapshot,
 } from 'firebase/firestore';
-import noop from 'lodash/noop';
 import {getCollectionPath, getRecordPath} from '../../core/records/collections';
 import type {RemoteDatabase} from './backend';
 import {requireSignedInUser} from './firebaseAuth';
@@ -29,11 +28,11 @@ export function createFirestoreDatabase(
       await commitOperation(firestore, ownerId, operationId, writes);
     },
     // All listeners of one client advance together, so the receipt arrives with its changes.
-    watchReceipt: (operationId, onDelivered) =>
+    watchReceipt: (operationId, onDelivered, onError) =>
       onSnapshot(
         doc(firestore, getReceiptPath(ownerId, operationId)),
         snapshot => snapshot.exists() && onDelivered(),
-        noop,
+        onError,
       ),
     async readDocument<Data>(path: string) {
       const snapshot = await getDocFromServer(doc(firestore, path));

@@ -36,16 +36,17 @@ export async function openSession(
 
   const cache = await openPersistedCache(device.storage, account.id);
   dispatch(preferencesChanged((await cache.getTable(PREFERENCES_TABLE).readAll()).rows));
-  const sync = await loadSync(cache, database, dispatch);
+  const sync = await loadSync(cache, database, store);
   const {writeQueue} = sync;
   const uploadQueue = await loadUploadQueue({
-    table: cache.getTable('uploads'),
+    ownerId: account.id,
     api,
     files,
     writeQueue,
     dispatch,
   });
   const recordingDrafts = createRecordingDrafts({
+    ownerId: account.id,
     table: cache.getTable('recordingDrafts'),
     files,
     fileExtension: audioRecorder.fileExtension,
@@ -65,7 +66,8 @@ export async function openSession(
     unsubscribeFromNetwork();
     uploadQueue.stop();
     sync.stop();
-    await recorder.stop();
+    await recorder.close();
+    await writeQueue.flush().catch(noop);
   }
 
   async function eraseLocalData(): Promise<void> {
@@ -97,5 +99,8 @@ export async function openSession(
     }
   });
   recorder.recoverDrafts();
+  if (sync.hasLostOperations) {
+    messages.showToast({text: messages.t('sync.damaged'), tone: 'error'});
+  }
   return {store, services, close: closeSession};
 }

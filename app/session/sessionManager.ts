@@ -42,7 +42,11 @@ export function startSessionManager(
     if (session && session.services.account.id === account?.id) {
       return;
     }
-    await session?.close();
+    if (session) {
+      // Neither a full disk nor a failed close may leave this account open for the next one.
+      await storage.removeItem(LAST_ACCOUNT_KEY).catch(noop);
+      await session.close().catch(noop);
+    }
     await storage.setItem(LAST_ACCOUNT_KEY, JSON.stringify(account)).catch(noop);
     try {
       setState(
@@ -56,7 +60,7 @@ export function startSessionManager(
   // Firebase Auth calls the network before it reports a stored user, so the last account opens first.
   runSerially(async () => {
     const lastAccount = parseRow<Account>(await storage.getItem(LAST_ACCOUNT_KEY));
-    if (lastAccount) {
+    if (lastAccount?.id) {
       await switchAccount(lastAccount);
     }
   }).catch(noop);

@@ -14,10 +14,11 @@ import type {ServerChange, ServerRecords} from './serverRecords';
 
 /** Commits can land out of timestamp order, so a cursor is stored only after this long online. */
 export const CURSOR_DELAY_MS = MINUTE_MS;
-const RESTART_DELAY_MS = 10 * SECOND_MS;
+export const RESTART_DELAY_MS = 10 * SECOND_MS;
 
 export type ListenedCollection = CollectionName | typeof TOMBSTONES;
 type ChangeListener = (collection: ListenedCollection, changedKeys: RecordKey[]) => void;
+type ErrorListener = (collection: ListenedCollection) => void;
 
 function convertToChange(
   collection: ListenedCollection,
@@ -35,6 +36,7 @@ function startListener(
   serverRecords: ServerRecords,
   collection: ListenedCollection,
   onChange: ChangeListener,
+  onError: ErrorListener,
 ): Unsubscribe {
   let latestVersion = serverRecords.cursors[collection] ?? 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -70,7 +72,10 @@ function startListener(
     unsubscribe = database.listen(collection, serverRecords.cursors[collection] ?? 0, {
       onCurrent: handleDocuments,
       onDisconnect: () => clearTimeout(timer),
-      onError: () => setTimer(subscribe, RESTART_DELAY_MS),
+      onError() {
+        onError(collection);
+        setTimer(subscribe, RESTART_DELAY_MS);
+      },
     });
   }
 
@@ -86,13 +91,14 @@ export function startListeners(
   database: RemoteDatabase,
   serverRecords: ServerRecords,
   onChange: ChangeListener,
+  onError: ErrorListener,
 ): Unsubscribe {
   const collections: ListenedCollection[] = [
     ...COLLECTION_NAMES.filter(name => COLLECTIONS[name].sync === 'listener'),
     TOMBSTONES,
   ];
   const unsubscribes = collections.map(collection =>
-    startListener(database, serverRecords, collection, onChange),
+    startListener(database, serverRecords, collection, onChange, onError),
   );
   return () => unsubscribes.forEach(unsubscribe => unsubscribe());
 }

@@ -1,18 +1,22 @@
-import type {Dispatch} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import {applyWrites} from '../../core/records/applyWrites';
 import {createEmptyRecords} from '../../core/records/collections';
 import {formatRecordKey, type RecordKey} from '../../core/records/writes';
 import type {Unsubscribe} from '../device/systemServices';
 import {type RecordChange, syncChanged, syncRestored} from '../redux/slices/syncSlice';
+import type {AppStore} from '../redux/store';
 import type {RemoteDatabase} from '../services/backend';
+import {createDeliveryWatcher} from './deliveryWatcher';
 import {startListeners} from './listeners';
+import {loadOperationStore, type Operation} from './operationStore';
 import type {PersistedCache} from './persistedCache';
 import {loadServerRecords} from './serverRecords';
-import {loadWriteQueue, type Operation, type WriteQueue} from './writeQueue';
+import {createWriteQueue, type WriteQueue} from './writeQueue';
 
 export interface Sync {
   writeQueue: WriteQueue;
+  /** Whether a queued operation was unreadable. */
+  hasLostOperations: boolean;
   /** Starts listening and sending. `onDeleted` reports each record that the server has deleted. */
   start(onDeleted: (key: RecordKey) => void): void;
   stop(): void;
@@ -22,9 +26,14 @@ export interface Sync {
 export async function loadSync(
   cache: PersistedCache,
   database: RemoteDatabase,
-  dispatch: Dispatch,
+  {dispatch, getState}: AppStore,
 ): Promise<Sync> {
   const serverRecords = await loadServerRecords(cache);
+  const operationStore = await loadOperationStore(
+    cache.getTable('operations'),
+    serverRecords.flush,
+  );
+  const deliveryWatcher = createDeliveryWatcher(database);
 
   function publishRecords(
     operations: Operation[],
@@ -44,10 +53,11 @@ export async function loadSync(
     return changes;
   }
 
-  const writeQueue = await loadWriteQueue({
-    table: cache.getTable('operations'),
+  const writeQueue = createWriteQueue({
+    operationStore,
     database,
-    flushServerRecords: serverRecords.flush,
+    getRecords: () => getState().sync.records,
+    waitUntilDelivered: deliveryWatcher.waitUntilDelivered,
     onChange: publishRecords,
   });
 
@@ -65,16 +75,25 @@ export async function loadSync(
   let stopListeners: Unsubscribe | undefined;
   return {
     writeQueue,
+    hasLostOperations: operationStore.hadDamagedRows,
     start(onDeleted) {
-      stopListeners = startListeners(database, serverRecords, (collection, changedKeys) => {
-        const changes = publishRecords(writeQueue.getOperations(), changedKeys, collection);
-        changes.filter(({record}) => !record).forEach(onDeleted);
-      });
+      stopListeners = startListeners(
+        database,
+        serverRecords,
+        (collection, changedKeys) => {
+          const changes = publishRecords(writeQueue.getOperations(), changedKeys, collection);
+          changes.filter(({record}) => !record).forEach(onDeleted);
+          deliveryWatcher.setListenerRunning(collection, true);
+        },
+        collection => deliveryWatcher.setListenerRunning(collection, false),
+      );
       writeQueue.sendNow();
     },
     stop() {
       stopListeners?.();
       writeQueue.stop();
+      deliveryWatcher.stop();
+      operationStore.stop();
     },
   };
 }

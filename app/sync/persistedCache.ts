@@ -1,16 +1,17 @@
+import noop from 'lodash/noop';
 import type {KeyValueStorage} from '../device/systemServices';
 
 const SCHEMA_VERSION = 1;
 
 export interface TableContent<Row> {
   rows: Record<string, Row>;
-  /** Whether a stored row was not valid JSON. Such a row is left out of `rows`. */
-  isDamaged: boolean;
+  /** The rows that are not valid JSON or fail `isValidRow`. They are left out of `rows`. */
+  damagedKeys: string[];
 }
 
 /** A set of small JSON rows. */
 export interface Table<Row> {
-  readAll(): Promise<TableContent<Row>>;
+  readAll(isValidRow?: (row: Row) => boolean): Promise<TableContent<Row>>;
   read(key: string): Promise<Row | undefined>;
   write(rows: Record<string, Row>): Promise<void>;
   remove(key: string): Promise<void>;
@@ -38,7 +39,8 @@ export async function openPersistedCache(
 ): Promise<PersistedCache> {
   const versionKey = `${ownerId}/schemaVersion`;
   if ((await storage.getItem(versionKey)) === null) {
-    await storage.setItem(versionKey, String(SCHEMA_VERSION));
+    // A full disk must not keep the owner out of the account. The next launch tries again.
+    await storage.setItem(versionKey, String(SCHEMA_VERSION)).catch(noop);
   }
   let isErased = false;
 
@@ -49,12 +51,12 @@ export async function openPersistedCache(
   function getTable<Row>(name: string): Table<Row> {
     const prefix = `${ownerId}/${name}/`;
     return {
-      async readAll() {
-        const content: TableContent<Row> = {rows: {}, isDamaged: false};
+      async readAll(isValidRow = () => true) {
+        const content: TableContent<Row> = {rows: {}, damagedKeys: []};
         for (const [key, json] of Object.entries(await storage.getMany(await listKeys(prefix)))) {
           const row = parseRow<Row>(json);
-          if (row === undefined) {
-            content.isDamaged = true;
+          if (row === undefined || !isValidRow(row)) {
+            content.damagedKeys.push(key.slice(prefix.length));
           } else {
             content.rows[key.slice(prefix.length)] = row;
           }

@@ -1,3 +1,4 @@
+import isPlainObject from 'lodash/isPlainObject';
 import type {AnyRecord, CollectionName} from '../../core/records/collections';
 import type {RecordKey} from '../../core/records/writes';
 import type {VersionedDocument} from '../services/backend';
@@ -35,14 +36,18 @@ function getBucketKey({collection, id}: RecordKey): string {
   return `${collection}/${checksum % BUCKETS_PER_COLLECTION}`;
 }
 
+function isValidBucket(bucket: Bucket): boolean {
+  return isPlainObject(bucket) && Object.keys(bucket).every(id => bucket[id]?.data?.id === id);
+}
+
 export async function loadServerRecords(cache: PersistedCache): Promise<ServerRecords> {
   const bucketTable = cache.getTable<Bucket>('records');
   const cursorTable = cache.getTable<number>('cursors');
-  const [{rows: buckets, isDamaged}, {rows: cursors}] = await Promise.all([
-    bucketTable.readAll(),
-    cursorTable.readAll(),
+  const [{rows: buckets, damagedKeys}, {rows: cursors}] = await Promise.all([
+    bucketTable.readAll(isValidBucket),
+    cursorTable.readAll(cursor => Number.isInteger(cursor) && cursor >= 0),
   ]);
-  if (isDamaged) {
+  if (damagedKeys.length > 0) {
     await cursorTable.clear();
     await bucketTable.clear();
     return loadServerRecords(cache);

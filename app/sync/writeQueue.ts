@@ -1,29 +1,21 @@
 import noop from 'lodash/noop';
-import sortBy from 'lodash/sortBy';
+import type {AccountRecords} from '../../core/records/collections';
 import {generateId} from '../../core/records/ids';
+import {addBaseNotes} from '../../core/records/mergeNotes';
 import type {Write} from '../../core/records/writes';
-import type {Unsubscribe} from '../device/systemServices';
 import {type RemoteDatabase, WriteRejectedError} from '../services/backend';
 import {createQueueWorker} from '../utils/queueWorker';
-import type {Table} from './persistedCache';
+import type {Operation, OperationStore} from './operationStore';
 
 /** A concurrent deletion can cause one rejection that a second attempt does not get. */
 const MAX_REJECTION_COUNT = 2;
-
-/** The writes of one user action, committed atomically. */
-export interface Operation {
-  id: string;
-  sequenceNumber: number;
-  createdAt: number;
-  writes: Write[];
-  /** `committed` lasts until the listeners have delivered the result. */
-  status: 'pending' | 'committed' | 'rejected';
-}
 
 export interface WriteQueue {
   getOperations(): Operation[];
   /** Shows `writes` at once. Resolves when they are persisted; they are sent in either case. */
   enqueue(writes: Write[]): Promise<void>;
+  /** Resolves when every write so far is persisted. */
+  flush(): Promise<void>;
   /** Resolves when no operation is pending. */
   waitUntilSent(): Promise<void>;
   sendNow(): void;
@@ -33,23 +25,23 @@ export interface WriteQueue {
 }
 
 interface WriteQueueOptions {
-  table: Table<Operation>;
+  operationStore: OperationStore;
   database: RemoteDatabase;
-  /** Persists the server's records, so that a delivered operation is no longer needed. */
-  flushServerRecords: () => Promise<void>;
+  getRecords: () => AccountRecords;
+  waitUntilDelivered: (operation: Operation) => Promise<void>;
   onChange: (operations: Operation[], changedWrites: Write[]) => void;
 }
 
-export async function loadWriteQueue({
-  table,
+export function createWriteQueue({
+  operationStore,
   database,
-  flushServerRecords,
+  getRecords,
+  waitUntilDelivered,
   onChange,
-}: WriteQueueOptions): Promise<WriteQueue> {
-  let operations = sortBy(Object.values((await table.readAll()).rows), 'sequenceNumber');
+}: WriteQueueOptions): WriteQueue {
+  let operations = operationStore.restoredOperations;
   let lastSequenceNumber = operations.at(-1)?.sequenceNumber ?? 0;
   let rejectionCount = 0;
-  const receiptSubscriptions = new Set<Unsubscribe>();
   const idleCallbacks: (() => void)[] = [];
   const worker = createQueueWorker(sendNextOperation);
 
@@ -60,25 +52,10 @@ export async function loadWriteQueue({
     return updatedOperation;
   }
 
-  function persistOperation(operation: Operation): Promise<void> {
-    return table.write({[operation.id]: operation});
-  }
-
   async function removeOperation(operation: Operation): Promise<void> {
     operations = operations.filter(({id}) => id !== operation.id);
     onChange(operations, operation.writes);
-    await flushServerRecords();
-    await table.remove(operation.id);
-  }
-
-  function removeWhenDelivered(operation: Operation): void {
-    const unsubscribe = database.watchReceipt(operation.id, () => {
-      unsubscribe();
-      receiptSubscriptions.delete(unsubscribe);
-      // A row that remains is sent again at the next launch, and its receipt makes that harmless.
-      removeOperation(operation).catch(noop);
-    });
-    receiptSubscriptions.add(unsubscribe);
+    await operationStore.remove(operation.id);
   }
 
   async function sendNextOperation(): Promise<boolean> {
@@ -89,12 +66,14 @@ export async function loadWriteQueue({
     }
     try {
       await database.commit(operation.id, operation.writes);
-      removeWhenDelivered(setStatus(operation, 'committed'));
+      waitUntilDelivered(setStatus(operation, 'committed'))
+        .then(() => removeOperation(operation))
+        .catch(noop);
     } catch (error) {
       if (!(error instanceof WriteRejectedError) || ++rejectionCount < MAX_REJECTION_COUNT) {
         throw error;
       }
-      await persistOperation(setStatus(operation, 'rejected')).catch(noop);
+      await operationStore.save(setStatus(operation, 'rejected')).catch(noop);
     }
     rejectionCount = 0;
     return true;
@@ -111,15 +90,16 @@ export async function loadWriteQueue({
         id: generateId(),
         sequenceNumber: ++lastSequenceNumber,
         createdAt: Date.now(),
-        writes,
+        writes: addBaseNotes(getRecords(), writes),
         status: 'pending',
       };
       operations = [...operations, operation];
       onChange(operations, writes);
-      return persistOperation(operation).finally(() => {
+      return operationStore.save(operation).finally(() => {
         worker.run();
       });
     },
+    flush: operationStore.flush,
     waitUntilSent: () =>
       new Promise(resolve => {
         idleCallbacks.push(resolve);
@@ -129,7 +109,7 @@ export async function loadWriteQueue({
     retryRejected(operationId) {
       const operation = findRejected(operationId);
       if (operation) {
-        persistOperation(setStatus(operation, 'pending')).catch(noop);
+        operationStore.save(setStatus(operation, 'pending')).catch(noop);
         worker.run();
       }
     },
@@ -139,9 +119,6 @@ export async function loadWriteQueue({
         await removeOperation(operation);
       }
     },
-    stop() {
-      worker.stop();
-      receiptSubscriptions.forEach(unsubscribe => unsubscribe());
-    },
+    stop: worker.stop,
   };
 }

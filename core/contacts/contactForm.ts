@@ -67,6 +67,7 @@ export function buildFormWrites(
   };
   return [
     buildUpdateWrite('contacts', contact.id, fields, {
+      ...('notes' in fields && {baseNotes: contact.notes}),
       arrayUnion: mapValues(lists, (list, key) => difference(list, contact[key as ListField])),
       arrayRemove: mapValues(lists, (list, key) => difference(contact[key as ListField], list)),
     }),

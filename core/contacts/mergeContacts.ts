@@ -2,12 +2,10 @@ import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
-import union from 'lodash/union';
 import unionWith from 'lodash/unionWith';
 import type {AccountRecords} from '../records/collections';
 import {buildDeleteWrite, buildSetWrite, buildUpdateWrite, type Write} from '../records/writes';
-import {CONTACT_LIMITS} from './limits';
-import {appendNotes, buildMergeFieldWrites} from './mergeFields';
+import {appendNotes, buildMergeFieldWrites, canMergeFields} from './mergeFields';
 import {hasFallbackName} from './names';
 import {buildEventReferenceWrites, buildInteractionReferenceWrites} from './references';
 import {buildTouchWrites} from './touches';
@@ -24,13 +22,7 @@ function getTransferredNotes(target: Contact, source: Contact): string {
 
 /** Whether the merged contact stays within `CONTACT_LIMITS`. */
 export function canMergeContacts(target: Contact, source: Contact): boolean {
-  const notes = appendNotes(target.notes, getTransferredNotes(target, source));
-  return (
-    notes.length <= CONTACT_LIMITS.notesLength &&
-    union(target.emails, source.emails).length <= CONTACT_LIMITS.emailCount &&
-    union(target.phones, source.phones).length <= CONTACT_LIMITS.phoneCount &&
-    union(target.tags, source.tags).length <= CONTACT_LIMITS.tagCount
-  );
+  return canMergeFields(target, {...source, notes: getTransferredNotes(target, source)});
 }
 
 /** The later capture wins for single values, and lists are joined. */
@@ -76,9 +68,33 @@ function buildHistoryWrites(records: AccountRecords, targetId: string, sourceId:
     ...Object.values(records.events)
       .filter(({calendarAccountId}) => calendarAccountId === null)
       .flatMap(event => buildEventReferenceWrites(event, replacements)),
-    ...Object.values(records.contacts)
-      .filter(({mergedIntoId}) => mergedIntoId === sourceId)
-      .map(({id}) => buildUpdateWrite('contacts', id, {mergedIntoId: targetId})),
+  ];
+}
+
+/** Returns the part of a merge that changes contacts. Those that redirect to `source` follow it. */
+export function buildContactPairWrites(
+  target: Contact,
+  source: Contact,
+  contacts: Contact[],
+  now: number,
+): Write[] {
+  const isPhotoMoved = target.photoUrl === null;
+  return [
+    ...buildMergeFieldWrites(target, {...source, notes: getTransferredNotes(target, source)}),
+    buildUpdateWrite('contacts', target.id, {
+      createdAt: Math.min(target.createdAt, source.createdAt),
+      ...(isPhotoMoved && {photoUrl: source.photoUrl}),
+    }),
+    ...(source.lastTouchAt === null ? [] : buildTouchWrites([target.id], source.lastTouchAt)),
+    buildUpdateWrite('contacts', source.id, {
+      mergedIntoId: target.id,
+      deletedAt: now,
+      purgeAt: now,
+      ...(isPhotoMoved && {photoUrl: null}),
+    }),
+    ...contacts
+      .filter(({mergedIntoId}) => mergedIntoId === source.id)
+      .map(({id}) => buildUpdateWrite('contacts', id, {mergedIntoId: target.id})),
   ];
 }
 
@@ -95,21 +111,9 @@ export function buildContactMergeWrites(
   const dates = Object.values(records.importantDates);
   const sourceDates = dates.filter(({contactId}) => contactId === source.id);
   const targetDates = dates.filter(({contactId}) => contactId === target.id);
-  const notes = getTransferredNotes(target, source);
-  const isPhotoMoved = target.photoUrl === null;
   return [
-    ...buildMergeFieldWrites(target, {...source, notes, importantDates: sourceDates}, targetDates),
-    buildUpdateWrite('contacts', target.id, {
-      createdAt: Math.min(target.createdAt, source.createdAt),
-      ...(isPhotoMoved && {photoUrl: source.photoUrl}),
-    }),
-    ...(source.lastTouchAt === null ? [] : buildTouchWrites([target.id], source.lastTouchAt)),
-    buildUpdateWrite('contacts', source.id, {
-      mergedIntoId: target.id,
-      deletedAt: now,
-      purgeAt: now,
-      ...(isPhotoMoved && {photoUrl: null}),
-    }),
+    ...buildContactPairWrites(target, source, Object.values(records.contacts), now),
+    ...buildMergeFieldWrites(target, {importantDates: sourceDates}, targetDates),
     ...sourceDates.map(({id}) => buildDeleteWrite('importantDates', id)),
     ...buildEnrichmentWrites(records, target.id, source.id),
     ...buildHistoryWrites(records, target.id, source.id),

@@ -11,23 +11,38 @@ import {buildContactPhotoWrites} from './photos';
 import type {Contact, ImportantDate, ImportantDateFields} from './types';
 
 type ScalarField = 'company' | 'title' | 'profileUrl' | 'circle' | 'cadenceDays';
+type ListField = 'emails' | 'phones' | 'tags';
 
 export interface IncomingFields extends Partial<
-  Pick<Contact, 'name' | 'notes' | 'emails' | 'phones' | 'tags' | ScalarField>
+  Pick<Contact, 'name' | 'notes' | ListField | ScalarField>
 > {
   importantDates?: ImportantDateFields[];
   photoDataUri?: string | null;
 }
 
-function listNewValues(values: string[], incomingValues: string[], maxCount: number): string[] {
+function listNewValues(values: string[], incomingValues: string[]): string[] {
   const getKey = (value: string): string => value.toLowerCase();
-  const newValues = differenceBy(uniqBy(incomingValues, getKey), values, getKey);
-  return newValues.slice(0, maxCount - values.length);
+  return differenceBy(uniqBy(incomingValues, getKey), values, getKey);
 }
 
 /** Appends `incomingNotes` as a paragraph, unless `notes` already contains it. */
 export function appendNotes(notes: string, incomingNotes: string): string {
   return notes.includes(incomingNotes.trim()) ? notes : `${notes}\n\n${incomingNotes}`.trim();
+}
+
+/** Whether `contact` stays within `CONTACT_LIMITS` when `incoming` is merged into it. */
+export function canMergeFields(
+  contact: Pick<Contact, 'notes' | ListField>,
+  incoming: IncomingFields,
+): boolean {
+  const countValues = (field: ListField): number =>
+    contact[field].length + listNewValues(contact[field], incoming[field] ?? []).length;
+  return (
+    appendNotes(contact.notes, incoming.notes ?? '').length <= CONTACT_LIMITS.notesLength &&
+    countValues('emails') <= CONTACT_LIMITS.emailCount &&
+    countValues('phones') <= CONTACT_LIMITS.phoneCount &&
+    countValues('tags') <= CONTACT_LIMITS.tagCount
+  );
 }
 
 function buildFieldWrites(contact: Contact, incoming: IncomingFields): Write[] {
@@ -39,13 +54,13 @@ function buildFieldWrites(contact: Contact, incoming: IncomingFields): Write[] {
     profileUrl: contact.profileUrl ?? (incoming.profileUrl || null),
     circle: contact.circle ?? incoming.circle ?? null,
     cadenceDays: contact.cadenceDays ?? incoming.cadenceDays ?? null,
-    notes: appendNotes(contact.notes, notes).slice(0, CONTACT_LIMITS.notesLength),
+    notes: appendNotes(contact.notes, notes),
   });
   const arrayUnion = omitBy(
     {
-      emails: listNewValues(contact.emails, emails, CONTACT_LIMITS.emailCount),
-      phones: listNewValues(contact.phones, phones, CONTACT_LIMITS.phoneCount),
-      tags: listNewValues(contact.tags, tags, CONTACT_LIMITS.tagCount),
+      emails: listNewValues(contact.emails, emails),
+      phones: listNewValues(contact.phones, phones),
+      tags: listNewValues(contact.tags, tags),
     },
     isEmpty,
   );
@@ -82,7 +97,7 @@ function buildDateWrites(
 }
 
 /**
- * Adds what `contact` lacks, up to `CONTACT_LIMITS`, and replaces nothing but a fallback name.
+ * Adds what `contact` lacks, and replaces nothing but a fallback name. Check `canMergeFields` first.
  * `existingDates` are the contact's own. Returns no writes when `incoming` holds nothing new.
  */
 export function buildMergeFieldWrites(

@@ -3,7 +3,7 @@ import once from 'lodash/once';
 import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
 import {createContact} from '../contacts/createContact';
-import {buildMergeFieldWrites} from '../contacts/mergeFields';
+import {buildMergeFieldWrites, canMergeFields} from '../contacts/mergeFields';
 import {buildPhotoReplacement} from '../contacts/photos';
 import type {Contact} from '../contacts/types';
 import {buildActivityWrite} from '../feed/activityWrites';
@@ -71,14 +71,14 @@ function buildCreationWrites(
   ];
 }
 
-/** The contact can have been merged or deleted since the preview. */
+/** The contact can have been merged or deleted since the preview, or lack room for the entry. */
 function findMergeTarget(
   {contacts}: AccountRecords,
-  {contactId}: ImportEntry,
+  {contactId, fields}: ImportEntry,
 ): Contact | undefined {
   const contact: Contact | undefined = contacts[contactId ?? ''];
   const target = contacts[contact?.mergedIntoId ?? ''] ?? contact;
-  return target?.deletedAt === null ? target : undefined;
+  return target?.deletedAt === null && canMergeFields(target, fields) ? target : undefined;
 }
 
 /** Returns the writes of one batch, including the import's progress. */

@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 import {createContact} from '../contacts/createContact';
 import {CONTACT_LIMITS} from '../contacts/limits';
-import {appendNotes, buildMergeFieldWrites} from '../contacts/mergeFields';
+import {appendNotes, buildMergeFieldWrites, canMergeFields} from '../contacts/mergeFields';
 import {getDisplayName} from '../contacts/names';
 import {getTagKey} from '../contacts/tags';
 import type {Contact} from '../contacts/types';
@@ -59,19 +59,21 @@ export function isImportable({validationErrors}: ImportedContact): boolean {
   return validationErrors.every(({field}) => field !== 'name');
 }
 
+/** Returns null when one contact has no room for both. */
 function combineFields(
   first: StorableFields,
   second: StorableFields,
   language: string,
-): StorableFields {
+): StorableFields | null {
   const contact = createContact({...pick(first, CONTACT_FIELDS), ownerId: '', createdAt: 0});
   const otherName = haveConflictingNames(first, second)
     ? formatDetails([{label: {key: 'name'}, value: second.name}], language)
     : '';
-  const writes = buildMergeFieldWrites(contact, {
-    ...pick(second, CONTACT_FIELDS),
-    notes: appendNotes(second.notes, otherName),
-  });
+  const incoming = {...pick(second, CONTACT_FIELDS), notes: appendNotes(second.notes, otherName)};
+  if (!canMergeFields(contact, incoming)) {
+    return null;
+  }
+  const writes = buildMergeFieldWrites(contact, incoming);
   return {
     ...pick(applyWrites(contact, writes) as Contact, CONTACT_FIELDS),
     importantDates: uniqBy([...first.importantDates, ...second.importantDates], getDateKey),
@@ -107,21 +109,14 @@ export function createImportPlanner(
       };
       const target = action === 'merge' && duplicate ? duplicate.target : index;
       const entry = entries.get(target);
-      entries.set(
-        target,
-        entry
-          ? {
-              ...entry,
-              rowCount: entry.rowCount + 1,
-              fields: combineFields(entry.fields, fields, language),
-            }
-          : {
-              rowIndex: index,
-              rowCount: 1,
-              contactId: typeof target === 'string' ? target : null,
-              fields,
-            },
-      );
+      const combinedFields = entry && combineFields(entry.fields, fields, language);
+      if (combinedFields) {
+        entries.set(target, {...entry, rowCount: entry.rowCount + 1, fields: combinedFields});
+      } else {
+        const key = entry ? index : target;
+        const contactId = typeof key === 'string' ? key : null;
+        entries.set(key, {rowIndex: index, rowCount: 1, contactId, fields});
+      }
     },
     listEntries: () =>
       [...entries.values()].filter(({contactId, fields}) => contactId ?? getDisplayName(fields)),

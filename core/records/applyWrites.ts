@@ -3,10 +3,14 @@ import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
 import type {AnyRecord} from './collections';
+import {mergeNotes} from './mergeNotes';
 import type {UpdateWrite, Write} from './writes';
 
 function applyUpdate(record: AnyRecord, write: UpdateWrite): AnyRecord {
   const result: Record<string, unknown> = {...record, ...write.fields};
+  if (write.baseNotes !== undefined && 'notes' in record) {
+    result.notes = mergeNotes(write.baseNotes, result.notes as string | null, record.notes);
+  }
   for (const [field, values] of Object.entries(write.arrayRemove ?? {})) {
     result[field] = difference(result[field] as string[], values);
   }

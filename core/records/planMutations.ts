@@ -10,7 +10,7 @@ export const TOMBSTONES = 'tombstones';
 export type Mutation =
   {type: 'set' | 'update'; path: string; data: object} | {type: 'delete'; path: string};
 
-type ReadRecord = (path: string) => Promise<AnyRecord | undefined>;
+export type ReadRecord = (path: string) => Promise<AnyRecord | undefined>;
 
 async function planRecordMutations(
   ownerId: string,

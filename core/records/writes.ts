@@ -14,6 +14,8 @@ export interface FieldTransforms<Source> {
   mapEntries?: Partial<
     Record<KeysOfType<Source, Record<string, string>>, Record<string, string | null>>
   >;
+  /** The `notes` that the writer edited. Lines that another writer has added since are kept. */
+  baseNotes?: string | null;
 }
 
 export interface RecordKey {
@@ -28,6 +30,7 @@ export interface UpdateWrite extends RecordKey {
   arrayRemove?: Record<string, string[]>;
   maximum?: Record<string, number>;
   mapEntries?: Record<string, Record<string, string | null>>;
+  baseNotes?: string | null;
 }
 
 /** A JSON-serializable, idempotent change to one record. */

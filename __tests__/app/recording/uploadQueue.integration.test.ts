@@ -1,5 +1,5 @@
 import {getFirestore} from 'firebase-admin/firestore';
-import {getUploadPath} from '../../../app/recording/uploadQueue';
+import {getUploadPath} from '../../../app/recording/uploadFiles';
 import {ApiError} from '../../../app/services/apiClient';
 import {buildDeleteWrite} from '../../../core/records/writes';
 import {connectAdminApp} from '../../../dev/functions/adminApp';

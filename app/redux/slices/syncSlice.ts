@@ -9,7 +9,7 @@ import {
   createEmptyRecords,
 } from '../../../core/records/collections';
 import type {RecordKey} from '../../../core/records/writes';
-import type {Operation} from '../../sync/writeQueue';
+import type {Operation} from '../../sync/operationStore';
 
 interface SyncState {
   /** The server's records with the queued writes applied. */

@@ -9,11 +9,12 @@ import {deriveId, generateId} from '../../../core/records/ids';
 import {SECOND_MS} from '../../../core/time/durations';
 import type {ExternalFile, FilePath} from '../../device/fileServices';
 import {findCachedAudio, getCachedAudioPath, trimAudioCache} from '../../recording/audioCache';
-import {getUploadPath} from '../../recording/uploadQueue';
+import {getUploadPath} from '../../recording/uploadFiles';
 import {downloadAudio} from '../../services/fileTransfer';
 import {getCacheDirectory} from '../../session/accountDirectories';
 import {selectUpload} from '../slices/uploadsSlice';
 import type {AppThunk} from '../store';
+import {showPersistenceWarning} from './writeThunks';
 
 /** An audio file that has been copied into the app and checked. */
 export interface StagedAudio {
@@ -58,11 +59,13 @@ export function uploadStagedAudio(
   audio: StagedAudio,
   fields: Omit<NewInteractionFields, 'id' | 'ownerId'>,
 ): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, {account, device, uploadQueue}) => {
+  return async (_dispatch, _getState, {account, device, messages, uploadQueue}) => {
     const {interactionId: id, durationSec} = audio;
     const path = getUploadPath(account.id, id, getFileExtension(audio.path));
     await device.files.moveFile(audio.path, path);
-    await uploadQueue.enqueue({...fields, id, ownerId: account.id, durationSec}, path);
+    await uploadQueue
+      .enqueue({...fields, id, ownerId: account.id, durationSec}, path)
+      .catch(() => showPersistenceWarning(messages));
   };
 }
 

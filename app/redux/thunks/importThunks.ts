@@ -34,6 +34,8 @@ import {saveWrites} from './writeThunks';
 interface ImportJob {
   batchCount: number;
   nextBatchIndex: number;
+  /** Set until the first batch is queued, in case the app is killed before it queues this record. */
+  initialRecord?: ContactImport;
 }
 
 export function getImportJobTable(cache: PersistedCache): Table<ImportJob> {
@@ -61,14 +63,11 @@ export function startImport(
     const entries = planner.listEntries();
     const batches = splitIntoBatches(entries);
     const id = deriveImportId(contentId, imports);
+    await getBatchTable(cache, id).clear();
     for (const index of range(batches.length)) {
       await getBatchTable(cache, id).write({[index]: batches[index]});
     }
 
-    // The worker drops a job without an import record, so both are written in one turn.
-    const jobWrite = getImportJobTable(cache).write({
-      [id]: {batchCount: batches.length, nextBatchIndex: 0},
-    });
     const totalCount = sumBy(entries, 'rowCount');
     const contactImport = createContactImport({
       id,
@@ -77,8 +76,10 @@ export function startImport(
       skippedCount: rows.length - totalCount,
       createdAt: Date.now(),
     });
+    await getImportJobTable(cache).write({
+      [id]: {batchCount: batches.length, nextBatchIndex: 0, initialRecord: contactImport},
+    });
     dispatch(saveWrites(buildImportStartWrites(account.id, contactImport)));
-    await jobWrite;
     return id;
   };
 }
@@ -101,34 +102,56 @@ async function loadPendingPhoto(
     : entry;
 }
 
+function readBatch(importId: string, index: number): AppThunk<Promise<ImportEntry[]>> {
+  return async (_dispatch, _getState, {cache, device, messages}) => {
+    const entries = await getBatchTable(cache, importId).read(String(index));
+    if (!Array.isArray(entries)) {
+      messages.showToast({text: messages.t('sync.damaged'), tone: 'error'});
+      return [];
+    }
+    return Promise.all(entries.map(entry => loadPendingPhoto(device.addressBook, entry)));
+  };
+}
+
 function advanceJob(
   importId: string,
-  {batchCount, nextBatchIndex: index}: ImportJob,
+  {batchCount, nextBatchIndex: index, initialRecord}: ImportJob,
 ): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, {account, cache, device, writeQueue}) => {
+  return async (dispatch, getState, {account, cache, writeQueue}) => {
     if (index > 0) {
       await writeQueue.waitUntilSent();
+    } else if (initialRecord && !selectRecord(getState(), 'imports', importId)) {
+      await writeQueue.enqueue(buildImportStartWrites(account.id, initialRecord));
     }
-    const batchTable = getBatchTable(cache, importId);
-    const storedEntries = await batchTable.read(String(index));
-    const entries =
-      storedEntries &&
-      (await Promise.all(storedEntries.map(entry => loadPendingPhoto(device.addressBook, entry))));
+    // If the last batch has been rejected, an empty one at `batchCount` ends the import.
+    const entries = index < batchCount ? await dispatch(readBatch(importId, index)) : [];
     const contactImport = selectRecord(getState(), 'imports', importId);
-    if (!entries || contactImport?.status !== 'importing') {
-      await batchTable.clear();
+    if (index > batchCount || contactImport?.status !== 'importing') {
+      await getBatchTable(cache, importId).clear();
       await getImportJobTable(cache).remove(importId);
       return;
     }
     // The app can have been closed after queueing this batch and before advancing the job.
     if (contactImport.nextBatchIndex <= index) {
-      const batch = {index, entries, isLast: index === batchCount - 1};
+      const batch = {index, entries, isLast: index >= batchCount - 1};
       await writeQueue.enqueue(
         buildImportBatchWrites(selectRecords(getState()), account.id, contactImport, batch),
       );
     }
+    await writeQueue.flush();
     await getImportJobTable(cache).write({[importId]: {batchCount, nextBatchIndex: index + 1}});
   };
+}
+
+/** A damaged job starts again, and its record's `nextBatchIndex` skips the batches that were sent. */
+async function readFirstJob(cache: PersistedCache): Promise<[string, ImportJob] | undefined> {
+  const {rows, damagedKeys} = await getImportJobTable(cache).readAll(job => job.batchCount >= 0);
+  if (damagedKeys.length === 0) {
+    return Object.entries(rows)[0];
+  }
+  const batches = await getBatchTable(cache, damagedKeys[0]).readAll();
+  const batchCount = Object.keys(batches.rows).length + batches.damagedKeys.length;
+  return [damagedKeys[0], {batchCount, nextBatchIndex: 0}];
 }
 
 export function isImportActive({status}: ContactImport): boolean {
@@ -149,7 +172,7 @@ function advanceUndo(importId: string): AppThunk<Promise<void>> {
  */
 export function queueNextImportBatch(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, {cache}) => {
-    const [jobEntry] = Object.entries((await getImportJobTable(cache).readAll()).rows);
+    const jobEntry = await readFirstJob(cache);
     // A rejected batch would be built again and again, so Undo waits for the owner's Retry or Discard.
     const rejectedIds = selectRejectedWrites(getState()).map(({writes}) => writes[0].id);
     const undoingImport = Object.values(selectRecords(getState()).imports).find(

@@ -3,9 +3,10 @@ import {getFileExtension} from '../../../core/interactions/audioLimits';
 import type {NewInteractionFields} from '../../../core/interactions/interactionWrites';
 import {deriveId, generateId} from '../../../core/records/ids';
 import type {ExternalFile, FilePath} from '../../device/fileServices';
-import {getUploadPath} from '../../recording/uploadQueue';
+import {getUploadPath} from '../../recording/uploadFiles';
 import {getCacheDirectory} from '../../session/accountDirectories';
 import type {AppThunk} from '../store';
+import {showPersistenceWarning} from './writeThunks';
 
 /** A transcript file that has been copied into the app and checked. */
 export interface StagedNoteFile {
@@ -17,6 +18,10 @@ export interface StagedNoteFile {
 
 export type NoteFileError = 'unsupported' | 'tooLarge' | 'empty' | 'unreadable';
 
+function createStagedPath(ownerId: string): FilePath {
+  return `${getCacheDirectory(ownerId)}/staged/${generateId()}.txt`;
+}
+
 export function stageNoteFile(
   file: ExternalFile,
 ): AppThunk<Promise<StagedNoteFile | NoteFileError>> {
@@ -27,7 +32,7 @@ export function stageNoteFile(
     if ((file.byteCount ?? 0) > MAX_NOTE_BYTE_COUNT) {
       return 'tooLarge';
     }
-    const path: FilePath = `${getCacheDirectory(account.id)}/staged/${generateId()}.txt`;
+    const path = createStagedPath(account.id);
     await file.copyTo(path);
     const byteCount = await files.getByteCount(path);
     if (byteCount === 0 || byteCount > MAX_NOTE_BYTE_COUNT) {
@@ -47,15 +52,17 @@ export function saveNote(
   source: string | StagedNoteFile,
   fields: Omit<NewInteractionFields, 'id' | 'ownerId' | 'kind'>,
 ): AppThunk<Promise<string>> {
-  return async (_dispatch, _getState, {account, device: {files}, uploadQueue}) => {
+  return async (_dispatch, _getState, {account, device: {files}, messages, uploadQueue}) => {
     const id = typeof source === 'string' ? generateId() : source.interactionId;
     const path = getUploadPath(account.id, id, 'txt');
+    const stagedPath = typeof source === 'string' ? createStagedPath(account.id) : source.path;
     if (typeof source === 'string') {
-      await files.appendText(path, source);
-    } else {
-      await files.moveFile(source.path, path);
+      await files.appendText(stagedPath, source);
     }
-    await uploadQueue.enqueue({...fields, id, ownerId: account.id, kind: 'note'}, path);
+    await files.moveFile(stagedPath, path);
+    await uploadQueue
+      .enqueue({...fields, id, ownerId: account.id, kind: 'note'}, path)
+      .catch(() => showPersistenceWarning(messages));
     return id;
   };
 }

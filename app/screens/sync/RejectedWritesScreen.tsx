@@ -16,7 +16,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../redux/hooks';
 import {selectRecords, selectRejectedWrites} from '../../redux/selectors/recordSelectors';
-import type {Operation} from '../../sync/writeQueue';
+import type {Operation} from '../../sync/operationStore';
 import {joinLabels} from '../../utils/joinLabels';
 
 function getRecordName(records: AccountRecords, write: Write): string | undefined {

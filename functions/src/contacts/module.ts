@@ -1,3 +1,4 @@
+import {HOUR_MS} from '../../../core/time/durations';
 import type {DueJobPayload} from '../platform/dispatchDueJobs';
 import type {FeatureModule, PlatformServices} from '../platform/featureModule';
 import {createJobHandler, defineJob} from '../platform/jobs';
@@ -12,7 +13,15 @@ export function createContactsModule({
   getNow,
 }: Pick<PlatformServices, 'firestore' | 'jobQueue' | 'getNow'>): FeatureModule {
   return {
-    dueJobSources: [{collection: 'contacts', dueField: 'purgeAt', job: requestPurgeJob}],
+    dueJobSources: [
+      {
+        collection: 'contacts',
+        dueField: 'purgeAt',
+        job: requestPurgeJob,
+        // The purge replaces this value, so only a contact that it missed is due again.
+        getNextDueAt: ({deletedAt}, now) => (deletedAt === null ? null : now + HOUR_MS),
+      },
+    ],
     jobHandlers: [
       // Contacts that were deleted together share `dueAt`, and so one scan of the account.
       createJobHandler(requestPurgeJob, (ownerId, {dueAt}) =>

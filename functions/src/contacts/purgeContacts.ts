@@ -1,7 +1,9 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
+import keyBy from 'lodash/keyBy';
 import {isRetentionExpired, RETENTION_MS} from '../../../core/contacts/deletion';
 import {buildPhotoReplacement} from '../../../core/contacts/photos';
+import {resolveContactId} from '../../../core/contacts/rebaseWrites';
 import type {IdReplacements} from '../../../core/contacts/references';
 import type {Contact} from '../../../core/contacts/types';
 import {buildDeleteWrite, buildUpdateWrite, type Write} from '../../../core/records/writes';
@@ -11,9 +13,15 @@ import {buildReferenceWrites} from './referenceWrites';
 const WRITES_PER_COMMIT = 200;
 
 /** A merged contact stays for the retention period, because an offline phone may still use its id. */
-function buildContactWrites({id, photoUrl, deletedAt}: Contact, now: number): Write[] {
-  if (!isRetentionExpired(deletedAt, now)) {
-    return [buildUpdateWrite('contacts', id, {purgeAt: (deletedAt ?? now) + RETENTION_MS})];
+function buildContactWrites(
+  {id, photoUrl, deletedAt}: Contact,
+  mergedIntoId: string | null,
+  now: number,
+): Write[] {
+  if (mergedIntoId && !isRetentionExpired(deletedAt, now)) {
+    return [
+      buildUpdateWrite('contacts', id, {mergedIntoId, purgeAt: (deletedAt ?? now) + RETENTION_MS}),
+    ];
   }
   return [
     ...buildPhotoReplacement(photoUrl, null).writes,
@@ -40,13 +48,18 @@ export async function purgeContacts(
   if (contacts.length === 0) {
     return;
   }
-  const replacements: IdReplacements = new Map(
-    contacts.map(({id, mergedIntoId}) => [id, mergedIntoId]),
-  );
+  const contactsById = keyBy(contacts, 'id');
+  const replacements: IdReplacements = new Map();
+  for (const {id} of contacts) {
+    const targetId = await resolveContactId(id, async contactId => contactsById[contactId]);
+    replacements.set(id, targetId in contactsById ? null : targetId);
+  }
   const erasedNames = contacts.flatMap(({name, mergedIntoId}) => (mergedIntoId ? [] : name || []));
   const writes = [
     ...(await buildReferenceWrites({firestore, ownerId, replacements, erasedNames})),
-    ...contacts.flatMap(contact => buildContactWrites(contact, now)),
+    ...contacts.flatMap(contact =>
+      buildContactWrites(contact, replacements.get(contact.id) ?? null, now),
+    ),
   ];
   for (const writeChunk of chunk(writes, WRITES_PER_COMMIT)) {
     await commitWrites(firestore, ownerId, writeChunk);

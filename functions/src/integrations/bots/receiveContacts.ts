@@ -1,6 +1,6 @@
 import type {User} from '../../../../core/account/types';
 import {createContact} from '../../../../core/contacts/createContact';
-import {buildMergeFieldWrites} from '../../../../core/contacts/mergeFields';
+import {buildMergeFieldWrites, canMergeFields} from '../../../../core/contacts/mergeFields';
 import {getDisplayName} from '../../../../core/contacts/names';
 import {ImportRefusedError} from '../../../../core/import/limits';
 import {getStorableFields, type StorableFields} from '../../../../core/import/storableFields';
@@ -38,7 +38,8 @@ function saveContact(
   incoming: StorableFields,
 ): Promise<string> {
   return firestore.runTransaction(async transaction => {
-    const match = await findContact(transaction, incoming);
+    const duplicate = await findContact(transaction, incoming);
+    const match = duplicate && canMergeFields(duplicate, incoming) ? duplicate : undefined;
     const contact =
       match ??
       createContact({
