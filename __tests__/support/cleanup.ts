@@ -5,8 +5,10 @@ export function registerCleanup(cleanup: () => unknown) {
   cleanups.push(cleanup);
 }
 
-afterEach(async () => {
+export async function runCleanups() {
   for (const cleanup of cleanups.splice(0).reverse()) {
     await cleanup();
   }
-});
+}
+
+afterEach(runCleanups);

@@ -19,7 +19,7 @@ import {createTestAccount} from './testAccount';
  * test controls the clock and decides when jobs run.
  */
 export async function startTestBackend<Services extends object>(
-  moduleFactories: ((services: PlatformServices & Services) => FeatureModule)[],
+  moduleFactories: ((services: PlatformServices & Services) => FeatureModule | FeatureModule[])[],
   createFeatureServices: (platform: PlatformServices) => Services = () => ({}) as Services,
 ) {
   const auth = getAuth(connectAdminApp());
@@ -36,7 +36,7 @@ export async function startTestBackend<Services extends object>(
     getNow: () => clock.now,
   };
   const services = {...platform, ...createFeatureServices(platform)};
-  const modules = moduleFactories.map(createModule => createModule(services));
+  const modules = moduleFactories.flatMap(createModule => createModule(services));
   const server = await startLoopbackServer(createApi(services, modules));
   registerCleanup(() => Promise.all([server.close(), firestore.terminate(), deleteApp(app)]));
 

@@ -22,7 +22,11 @@ export class FakeTelegram extends FakeProvider {
       } else {
         response.json({
           ok: true,
-          result: {file_id: body.file_id, file_path: `voice/${body.file_id}`},
+          result: {
+            file_id: body.file_id,
+            file_size: file.byteCount,
+            file_path: `voice/${body.file_id}`,
+          },
         });
       }
     });

@@ -4,8 +4,8 @@ import {SECOND_MS} from '../../../core/time/durations';
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 
 export interface AppleAuthClient {
-  /** Returns a refresh token. `authorizationCode` works once, and for five minutes. */
-  exchangeCode(authorizationCode: string): Promise<string>;
+  /** Returns a refresh token, unless `authorizationCode` is used or older than five minutes. */
+  exchangeCode(authorizationCode: string): Promise<string | undefined>;
   revokeToken(refreshToken: string): Promise<void>;
 }
 
@@ -40,10 +40,11 @@ export function createAppleAuthClient({
       body: new URLSearchParams({client_id: clientId, client_secret: clientSecret, ...fields}),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
-    if (!response.ok) {
-      throw new Error(
-        `Apple's ${path} returned status ${response.status}: ${await response.text()}`,
-      );
+    // `invalid_grant` refuses the code or the token itself, so a retry cannot succeed.
+    if (!response.ok && !(await response.clone().text()).includes('invalid_grant')) {
+      throw Object.assign(new Error(`Apple's ${path} returned status ${response.status}.`), {
+        status: response.status,
+      });
     }
     return response;
   }
@@ -51,7 +52,7 @@ export function createAppleAuthClient({
   return {
     async exchangeCode(code) {
       const response = await postForm('/auth/token', {grant_type: 'authorization_code', code});
-      return ((await response.json()) as {refresh_token: string}).refresh_token;
+      return ((await response.json()) as {refresh_token?: string}).refresh_token;
     },
     async revokeToken(token) {
       await postForm('/auth/revoke', {token, token_type_hint: 'refresh_token'});

@@ -73,7 +73,9 @@ export function createAccountModule(
     createJobHandler(exchangeAppleCodeJob, async (ownerId, {code}) => {
       const refreshToken = await appleAuthClient?.exchangeCode(code);
       if (refreshToken) {
-        await jobQueue.enqueue(revokeAppleTokenJob, ownerId, {refreshToken});
+        await jobQueue
+          .enqueue(revokeAppleTokenJob, ownerId, {refreshToken})
+          .catch(() => appleAuthClient?.revokeToken(refreshToken));
       }
     }),
     createJobHandler(revokeAppleTokenJob, async (_ownerId, {refreshToken}) =>

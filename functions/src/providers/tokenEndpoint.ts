@@ -1,12 +1,12 @@
-import axios from 'axios';
 import type {Provider} from '../../../core/providers/types';
 import {SECOND_MS} from '../../../core/time/durations';
 import {HttpError} from '../platform/http';
+import {createHttpClient} from '../platform/httpClient';
 import {InvalidGrantError, ProviderUnavailableError} from './errors';
 import type {OAuthClient, ProviderServices} from './services';
 
 /** Resolves for every HTTP status. Its errors omit the request, which holds tokens. */
-export const providerHttpClient = axios.create({timeout: 30 * SECOND_MS, validateStatus: null});
+export const providerHttpClient = createHttpClient({timeout: 30 * SECOND_MS, validateStatus: null});
 providerHttpClient.interceptors.response.use(null, (error: {code?: string}) => {
   throw new ProviderUnavailableError(`The provider request failed with code ${error.code}.`);
 });

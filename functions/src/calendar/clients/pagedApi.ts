@@ -58,7 +58,13 @@ export function createItemLister(
       if (!response.ok) {
         throw await readApiError(response);
       }
-      const page = readPage((await response.json()) as Body);
+      const page = await (response.json() as Promise<Body>).then(readPage).catch(() => undefined);
+      if (!Array.isArray(page?.items)) {
+        throw new CalendarError(
+          'calendar_unavailable',
+          'The response is not a page of the listing.',
+        );
+      }
       items.push(...page.items);
       assertOccurrenceCount(items.length);
       if (!page.nextUrl) {

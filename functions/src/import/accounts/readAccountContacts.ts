@@ -1,4 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import isPlainObject from 'lodash/isPlainObject';
 import {assertContactCount} from '../../../../core/import/limits';
 import type {RawContact} from '../../../../core/import/types';
 import type {ProviderConnection} from '../../../../core/providers/types';
@@ -29,7 +30,8 @@ export async function readAccountContacts(
       throw new ProviderUnavailableError('A page link points outside contactsApiUrl.');
     }
     const response = await providerHttpClient.get<Body>(url, {headers});
-    if (response.status === 200) {
+    // axios returns a body that is not valid JSON as a string.
+    if (response.status === 200 && isPlainObject(response.data)) {
       return response.data;
     }
     if (response.status === 401) {
@@ -44,7 +46,9 @@ export async function readAccountContacts(
       await sleep(delaySeconds * SECOND_MS);
       return requestJson(url, attemptCount + 1);
     }
-    throw new ProviderUnavailableError(`The contacts API answered ${response.status}.`);
+    throw new ProviderUnavailableError(
+      `The contacts API answered ${response.status} without a page.`,
+    );
   }
 
   const rawContacts: RawContact[] = [];

@@ -1,6 +1,9 @@
 import {createHash, timingSafeEqual} from 'node:crypto';
-import axios, {type AxiosError, type AxiosInstance, type CreateAxiosDefaults} from 'axios';
+import type {AxiosError, AxiosInstance, CreateAxiosDefaults} from 'axios';
 import {MINUTE_MS} from '../../../../core/time/durations';
+import {createHttpClient} from '../../platform/httpClient';
+
+const DOWNLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 
 interface ErrorBody {
   /** Telegram's form. */
@@ -30,12 +33,31 @@ export class ProviderError extends Error {
 }
 
 export function createProviderClient(options: CreateAxiosDefaults): AxiosInstance {
-  const client = axios.create({timeout: MINUTE_MS, ...options});
+  const client = createHttpClient({timeout: MINUTE_MS, ...options});
   client.interceptors.response.use(null, ({response, code}: AxiosError<ErrorBody | undefined>) => {
     const reason = response?.data?.description ?? response?.data?.error?.code ?? code;
     throw new ProviderError(response?.status ?? 0, String(reason));
   });
   return client;
+}
+
+/** Rejects with a transient error when a malformed response gave no `url` or the wrong content. */
+export async function downloadFile(
+  client: AxiosInstance,
+  url: string | undefined,
+  expectedByteCount: number | undefined,
+): Promise<Buffer> {
+  if (!url) {
+    throw new ProviderError(200, 'The file has no URL');
+  }
+  const {data} = await client.get<Buffer>(url, {
+    responseType: 'arraybuffer',
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
+  if (expectedByteCount && data.length !== expectedByteCount) {
+    throw new ProviderError(200, `The file has ${data.length} of ${expectedByteCount} bytes`);
+  }
+  return data;
 }
 
 /** Compares in constant time. */

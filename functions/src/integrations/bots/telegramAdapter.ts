@@ -2,7 +2,7 @@ import type {ApiSuccess, Contact, File, Message, Update} from '@grammyjs/types';
 import {formatVCard} from '../../../../core/contacts/formatVCard';
 import {SECOND_MS} from '../../../../core/time/durations';
 import {limitTextLength} from '../limitTextLength';
-import {createProviderClient, isSameSecret, ProviderError} from './providerHttp';
+import {createProviderClient, downloadFile, isSameSecret, ProviderError} from './providerHttp';
 import type {BotAdapter, BotMessage, MessageContent} from './types';
 
 const MAX_TEXT_LENGTH = 4096;
@@ -81,13 +81,11 @@ export function createTelegramAdapter({
       isSameSecret(request.get('X-Telegram-Bot-Api-Secret-Token'), webhookSecret),
     async downloadAttachment(attachmentId) {
       try {
-        const {data} = await client.post<ApiSuccess<File>>(`/bot${botToken}/getFile`, {
+        const {data} = await client.post<Partial<ApiSuccess<File>>>(`/bot${botToken}/getFile`, {
           file_id: attachmentId,
         });
-        const download = await client.get<Buffer>(`/file/bot${botToken}/${data.result.file_path}`, {
-          responseType: 'arraybuffer',
-        });
-        return download.data;
+        const {file_path: path, file_size: byteCount} = data.result ?? {};
+        return await downloadFile(client, path && `/file/bot${botToken}/${path}`, byteCount);
       } catch (error) {
         if (error instanceof ProviderError && error.reason.includes('file is too big')) {
           return null;

@@ -3,6 +3,7 @@ import {BOT_CHANNELS} from '../../../../core/integrations/types';
 import {HttpError} from '../../platform/http';
 import {defineJob} from '../../platform/jobs';
 import {getRawBody} from '../../platform/requestLimits';
+import {parseWebhookBody} from './parseWebhookBody';
 import type {BotAdapter, BotMessage, BotServices} from './types';
 
 /** The `ownerId` of a job for a sender, who may be paired with no owner. */
@@ -39,7 +40,7 @@ export function createWebhookRoutes({
     if (!rawBody || !bot.isAuthentic(request, rawBody)) {
       throw new HttpError(401, 'unauthenticated', 'The secret or the signature is wrong.');
     }
-    for (const message of bot.parseMessages(request.body)) {
+    for (const message of parseWebhookBody(bot, request.body)) {
       await jobQueue.enqueue(
         handleBotMessageJob,
         NO_OWNER_ID,

@@ -1,7 +1,7 @@
 import {createHmac} from 'node:crypto';
 import {DAY_MS, MINUTE_MS} from '../../../../core/time/durations';
 import {limitTextLength} from '../limitTextLength';
-import {createProviderClient, isSameSecret, ProviderError} from './providerHttp';
+import {createProviderClient, downloadFile, isSameSecret, ProviderError} from './providerHttp';
 import type {BotAdapter} from './types';
 import {parseWhatsAppMessages} from './whatsAppMessages';
 
@@ -76,7 +76,7 @@ export function createWhatsAppAdapter(settings: WhatsAppSettings): BotAdapter {
       if (Number(media.file_size) > MAX_ATTACHMENT_BYTE_COUNT) {
         return null;
       }
-      return (await client.get<Buffer>(media.url, {responseType: 'arraybuffer'})).data;
+      return downloadFile(client, media.url, Number(media.file_size));
     },
     async sendText(senderId, text, idleMs) {
       if (idleMs >= FREE_FORM_WINDOW_MS) {

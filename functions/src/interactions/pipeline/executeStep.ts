@@ -25,7 +25,26 @@ async function failRun(
   error: PipelineErrorCode,
 ): Promise<void> {
   await updateInteraction({status: 'failed', failedStep: run.step, error});
-  transaction.delete(runRef);
+  transaction.update(runRef, {isFinished: true});
+}
+
+/** Deletes a finished run only after announcing it, so the retry of a crashed job still can. */
+async function announceFinishedRun(
+  {firestore, jobQueue}: StepServices,
+  {ownerId, interactionId}: InteractionKey,
+): Promise<void> {
+  const runRef = getRunRef(firestore, {ownerId, interactionId});
+  const run = (await runRef.get()).data();
+  if (!run?.isFinished) {
+    return;
+  }
+  const {runId} = run;
+  await jobQueue.enqueue(pipelineFinishedJob, ownerId, {ownerId, interactionId, runId}, runId);
+  await firestore.runTransaction(async transaction => {
+    if ((await transaction.get(runRef)).get('runId') === runId) {
+      transaction.delete(runRef);
+    }
+  });
 }
 
 /** Returns undefined when another delivery of the same job holds the lease. */
@@ -53,7 +72,7 @@ function acquireLease(
 
 /** Fails the interaction, or releases the lease and rethrows `error` so that the queue retries. */
 async function handleStepError(
-  {firestore, jobQueue}: StepServices,
+  {firestore}: StepServices,
   key: RunKey,
   error: Error,
 ): Promise<void> {
@@ -74,7 +93,6 @@ async function handleStepError(
     code,
     cause: error instanceof PipelineError ? error.message : redactError(error).stack,
   });
-  await jobQueue.enqueue(pipelineFinishedJob, key.ownerId, key);
 }
 
 /** Runs `step` under a lease, at most once at a time for `key`. */
@@ -91,14 +109,16 @@ export async function executeStep(
   } catch (error) {
     ignoreSupersededRun(error);
   }
+  await announceFinishedRun(services, key);
 }
 
 /** Fails a started step whose lease ended at `expiredAt`, and enqueues an unstarted one again. */
 export async function handleExpiredLease(
-  {firestore, jobQueue, getNow}: StepServices,
+  services: StepServices,
   key: InteractionKey,
   expiredAt: number,
 ): Promise<void> {
+  const {firestore, jobQueue, getNow} = services;
   const expiredRun = (await getRunRef(firestore, key).get()).data();
   if (!expiredRun) {
     return;
@@ -117,7 +137,6 @@ export async function handleExpiredLease(
   }).catch(ignoreSupersededRun);
   if (outcome === 'unstarted') {
     await enqueueRun(jobQueue, expiredRun);
-  } else if (outcome === 'stalled') {
-    await jobQueue.enqueue(pipelineFinishedJob, key.ownerId, {...key, runId: expiredRun.runId});
   }
+  await announceFinishedRun(services, key);
 }

@@ -24,6 +24,8 @@ export interface RunKey extends InteractionKey {
 export interface PipelineRun extends RunKey {
   step: ServerStep;
   isStarted: boolean;
+  /** The interaction is `ready` or `failed`, and `pipelineFinishedJob` has yet to be enqueued. */
+  isFinished: boolean;
   attemptCount: number;
   leaseExpiresAt: number;
 }
@@ -59,6 +61,7 @@ export function createRun(
     runId: generateId(),
     step,
     isStarted: false,
+    isFinished: false,
     attemptCount: 0,
     leaseExpiresAt: now + LEASE_MS,
   };
@@ -90,7 +93,7 @@ export function transactRun<Result>(
     const runRef = getRunRef(firestore, key);
     const run = (await transaction.get(runRef)).data();
     const interaction = (await transaction.get(getInteractionRef(firestore, key))).data();
-    if (!interaction || run?.runId !== key.runId) {
+    if (!interaction || run?.runId !== key.runId || run.isFinished) {
       throw new RunSupersededError(`Run ${key.runId} is not the current run.`);
     }
     return callback({

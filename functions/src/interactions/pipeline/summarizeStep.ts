@@ -18,7 +18,7 @@ import type {ActionItem, AnalysisSegment} from '../../analysis/types';
 import type {PlatformServices} from '../../platform/featureModule';
 import {getCollectionRef, readRecord, stageWrites} from '../../platform/records';
 import {getInteractionRef, readTranscript} from '../interactionRefs';
-import {pipelineFinishedJob, type RunKey, transactRun} from './pipelineRuns';
+import {type RunKey, transactRun} from './pipelineRuns';
 import {type Proposal, reconcileProposals} from './reconcileProposals';
 
 function buildAnalysisSegments(
@@ -72,7 +72,7 @@ export async function summarizeInteraction(
   key: RunKey,
   leasedInteraction: Interaction,
 ): Promise<void> {
-  const {firestore, jobQueue, getNow} = services;
+  const {firestore, getNow} = services;
   const {ownerId, interactionId} = key;
   const {kind, contactIds} = leasedInteraction;
   const user = await readRecord(firestore, ownerId, 'users', ownerId);
@@ -128,7 +128,6 @@ export async function summarizeInteraction(
       }),
     ]);
     transaction.set(proposalsRef, {proposals});
-    transaction.delete(runRef);
+    transaction.update(runRef, {isFinished: true});
   });
-  await jobQueue.enqueue(pipelineFinishedJob, ownerId, key);
 }
