@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '../../core/time/durations';
 import {deriveId} from '../../core/records/ids';
 
-const isLongRun = process.env.FAULT_RUN === 'long';
+export const isLongRun = process.env.FAULT_RUN === 'long';
 
 jest.setTimeout((isLongRun ? 20 : 2) * MINUTE_MS);
 

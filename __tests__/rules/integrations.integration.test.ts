@@ -18,6 +18,8 @@ describeCollectionRules('channelLinks', {
 describeServerOnlyPath('pairingCodes/code');
 describeServerOnlyPath('pairingAttempts/caller');
 describeServerOnlyPath('botChats/chat');
+describeServerOnlyPath('botMessageReceipts/message');
+describeServerOnlyPath('users/owner/interactions/coffee/botReplies/ready');
 
 describe('the extension’s identity', () => {
   const uid = getExtensionUid(OWNER_ID);

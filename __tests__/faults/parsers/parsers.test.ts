@@ -1,5 +1,6 @@
 import {parseHTML} from 'linkedom';
 import {CONTACT_LIMITS} from '../../../core/contacts/limits';
+import {ListRefusedError} from '../../../core/eventMode/listImport';
 import {findCallerIds, parseCallerLabel} from '../../../core/integrations/callRecordings';
 import {ImportRefusedError} from '../../../core/import/limits';
 import {parseQuery} from '../../../core/search/query';
@@ -10,6 +11,7 @@ import {readProfile} from '../../../extension/src/content/readProfile';
 import {parseNoteText} from '../../../functions/src/analysis/notes/parseNoteText';
 import {CalendarError} from '../../../functions/src/calendar/calendarError';
 import {parseIcsEvents} from '../../../functions/src/calendar/parseIcsEvents';
+import {parseEventList} from '../../../functions/src/eventMode/lists/parseEventList';
 import {decodeText} from '../../../functions/src/files/decodeText';
 import {readTable} from '../../../functions/src/files/readTable';
 import {parseContactFile} from '../../../functions/src/import/parseContactFile';
@@ -25,8 +27,9 @@ import {
 } from '../../extension/profilePages';
 import {NOW} from '../../support/factories';
 import {assertForAll, damageBytes, damageJson, damageText} from './damage';
-import {CONTACT_FILES, CSV, ICS, NOTE_FILES} from './samples';
+import {CONTACT_FILES, CSV, EVENT_LISTS, ICS, NOTE_FILES} from './samples';
 
+const RANGE = {rangeStart: NOW, rangeEnd: Date.parse('2027-04-01'), timeZone: 'Europe/Rome'};
 const STRUCTURED_DATA = /(?<=ld\+json">).*?(?=<\/script>)/s;
 
 test.each(Object.keys(CONTACT_FILES))(
@@ -63,14 +66,40 @@ test('a damaged calendar is refused or yields events with valid times', () =>
   assertForAll(
     damageText(ICS),
     icsText => {
-      const range = {rangeStart: NOW, rangeEnd: Date.parse('2027-04-01'), timeZone: 'Europe/Rome'};
-      for (const {title, startAt, endAt} of parseIcsEvents({icsText, ...range})) {
+      for (const {title, startAt, endAt} of parseIcsEvents({icsText, ...RANGE})) {
         expect(typeof title).toBe('string');
         expect(endAt).toBeGreaterThanOrEqual(startAt);
       }
     },
     CalendarError,
   ));
+
+test.each(['EXDATE', 'DURATION'])('a malformed %s value is not logged', name => {
+  const warn = jest.spyOn(console, 'warn').mockClear();
+
+  parseIcsEvents({icsText: ICS.replace('DURATION:PT45M', `${name}:maya@example.com`), ...RANGE});
+
+  expect(warn).not.toHaveBeenCalled();
+});
+
+test.each(Object.keys(EVENT_LISTS))('a damaged list of %s is refused or yields named items', list =>
+  assertForAll(
+    damageText(EVENT_LISTS[list]),
+    text => {
+      const event = {startAt: NOW, endAt: Date.parse('2027-01-13T18:00Z'), timeZone: 'Europe/Rome'};
+      for (const {name, title, startAt = 0, endAt = 0} of parseEventList({
+        list,
+        text,
+        isPasted: true,
+        event,
+      }).items) {
+        expect(name ?? title).toMatch(/^.{1,200}$/s);
+        expect(endAt).toBeGreaterThanOrEqual(startAt);
+      }
+    },
+    ListRefusedError,
+  ),
+);
 
 test.each(Object.keys(NOTE_FILES))('a damaged %s yields segments with increasing times', fileName =>
   assertForAll(damageBytes(NOTE_FILES[fileName]), bytes => {

@@ -76,3 +76,11 @@ export const NOTE_FILES = {
   'call.srt':
     '1\n00:00:01,000 --> 00:00:03,000\nMaya: Hello\n\n2\n00:00:03,000 --> 00:00:05,000\n{\\an8}Thanks.\n',
 };
+
+export const EVENT_LISTS = {
+  exhibitors:
+    'Company;Booth;Description\nHarbor Tools;A12;"Cranes; software"\nTidewater;B3;Pumps\n',
+  agendaItems:
+    'Date,Start,End,Title,Room\n12 Jan,9:00 am,10:00,Opening,Hall A\n2027-01-13,14:00,15:30,Ports,B\n',
+  participants: CSV,
+};

@@ -135,7 +135,7 @@ export class SimulatedPhone {
         () => requireSignedInUser(this.auth, id),
       );
 
-    this.sessions = startSessionManager(device.storage, auth, async account => {
+    this.sessions = startSessionManager(device.storage, auth, Promise.resolve(), async account => {
       this.openedAccountIds.push(account.id);
       const session = await openSession(account, device, {auth, connectAccount}, messages);
       const stopImportQueue = startImportQueue(session.store);

@@ -25,12 +25,12 @@ interface Person {
 }
 
 function listValues<Value>(values: Values<Value> | undefined): Value[] {
-  return ([] as Value[]).concat(values ?? []);
+  return ([] as Value[]).concat(values ?? []).filter(Boolean);
 }
 
 /** The page replaces what it hides from visitors with asterisks. */
-function readUnmasked(text: string | undefined): string | undefined {
-  return text && !/^[*\s\p{P}]+$|\*{3}/u.test(text) ? text.trim() : undefined;
+function readUnmasked(text: unknown): string | undefined {
+  return typeof text === 'string' && !/^[*\s\p{P}]*$|\*{3}/u.test(text) ? text.trim() : undefined;
 }
 
 function findPerson(script: Element): Person | undefined {
@@ -62,7 +62,7 @@ export function readPublicLayout(page: Document): PageProfile | null {
   const memberships = [...otherEmployers, ...listValues(person.alumniOf)];
   const isSchool = (organization: Organization): boolean =>
     organization['@type'] === 'EducationalOrganization';
-  const photoUrl = person.image?.contentUrl;
+  const photoUrl = readUnmasked(person.image?.contentUrl);
   return {
     name: readUnmasked(person.name) ?? '',
     // The placeholder for a hidden photo comes from the host of static files.

@@ -1,5 +1,7 @@
 import ical, {type VEvent} from 'node-ical';
 
+const VALUE_PATTERNS = {EXDATE: /^\s*\d{8}(T\d{6}Z?)?\s*$/, DURATION: /\d[WDHMS]/};
+
 /** Returns the unfolded content lines, with property and component names in upper case. */
 export function splitContentLines(icsText: string): string[] {
   return icsText
@@ -44,6 +46,20 @@ export function findPropertyValue(lines: string[], name: string): string | undef
   return line?.slice(line.indexOf(':') + 1);
 }
 
+/** node-ical ignores these values too, but writes them, whatever they hold, to the log. */
+function removeMalformedValues(line: string): string[] {
+  const pattern = Object.entries(VALUE_PATTERNS).find(([name]) => isProperty(line, name))?.[1];
+  if (!pattern) {
+    return [line];
+  }
+  const valueIndex = line.lastIndexOf(':') + 1;
+  const values = line
+    .slice(valueIndex)
+    .split(',')
+    .filter(value => pattern.test(value));
+  return values.length > 0 ? [line.slice(0, valueIndex) + values.join()] : [];
+}
+
 /**
  * Parses the properties of one event. `UID` is withheld because node-ical uses it as an object
  * key, so the value `__proto__` would modify `Object.prototype`.
@@ -51,7 +67,10 @@ export function findPropertyValue(lines: string[], name: string): string | undef
 export function parseEventLines(eventLines: string[], precedingLines: string[] = []): VEvent {
   const lines = [...precedingLines, 'BEGIN:VEVENT', ...eventLines, 'END:VEVENT'];
   const components = ical.sync.parseICS(
-    lines.filter(line => !/^"*U"*I"*D"*[;:]/i.test(line)).join('\n'),
+    lines
+      .filter(line => !/^"*U"*I"*D"*[;:]/i.test(line))
+      .flatMap(removeMalformedValues)
+      .join('\n'),
   );
   return Object.values(components).find(component => component?.type === 'VEVENT') as VEvent;
 }
