@@ -6,14 +6,13 @@ const textSchema = Joi.string().allow('');
 
 const messagesSchema = Joi.array<BotMessage[]>().items(
   Joi.object({
-    channel: Joi.string(),
     id: Joi.string().required(),
     senderId: Joi.string().required(),
     senderName: textSchema.required(),
+    language: textSchema,
     sentAt: Joi.number().integer().required(),
     originallySentAt: Joi.number().integer(),
     content: Joi.object({
-      type: Joi.string(),
       text: textSchema.when('type', {is: 'text', then: Joi.required()}),
       caption: textSchema.empty(null),
       vCards: textSchema,
@@ -30,7 +29,7 @@ const messagesSchema = Joi.array<BotMessage[]>().items(
 /** Refuses a `body` of the wrong shape, whose job would otherwise fail at every attempt. */
 export function parseWebhookBody(bot: BotAdapter, body: unknown): BotMessage[] {
   try {
-    return Joi.attempt(bot.parseMessages(body), messagesSchema);
+    return Joi.attempt(bot.parseMessages(body), messagesSchema, {allowUnknown: true});
   } catch {
     throw new HttpError(400, 'invalid_request', "The body does not have the provider's format.");
   }
