@@ -1,5 +1,6 @@
 import {getFirestore} from 'firebase-admin/firestore';
 import times from 'lodash/times';
+import {countUnsentWork} from '../../../app/redux/thunks/accountThunks';
 import {
   getImportJobTable,
   queueNextImportBatch,
@@ -81,4 +82,12 @@ test('Undo stops a running import and removes its contacts', async () => {
     status: 'undone',
     removedCount: 23,
   });
+});
+
+test('an import counts as unsent work between two batches', async () => {
+  const {app, unblockRequests} = await startThreeBatchImport();
+  unblockRequests();
+  await app.writeQueue.waitUntilSent();
+
+  expect(await app.store.dispatch(countUnsentWork())).toEqual({recordingCount: 0, changeCount: 1});
 });

@@ -50,7 +50,10 @@ export function damageJson(sample: unknown): fc.Arbitrary<unknown> {
     fc.jsonValue({maxDepth: 2}),
   );
   let valueCount = 0;
-  JSON.stringify(sample, (_key, value) => (valueCount++, value));
+  JSON.stringify(sample, (_key, value) => {
+    valueCount++;
+    return value;
+  });
   return fc
     .tuple(fc.noBias(fc.nat(valueCount - 1)), replacement)
     .map(([damagedIndex, damagedValue]) => {

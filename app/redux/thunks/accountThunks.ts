@@ -6,6 +6,7 @@ import {buildCreateWrite, buildUpdateWrite} from '../../../core/records/writes';
 import {selectIsLoaded, selectUser} from '../selectors/recordSelectors';
 import {selectUploadCount} from '../slices/uploadsSlice';
 import type {AppThunk} from '../store';
+import {getImportJobTable} from './importThunks';
 import {stopNotifications} from './notificationThunks';
 import {moveDeadlinesToTimezone} from './taskThunks';
 import {saveWrites} from './writeThunks';
@@ -68,11 +69,13 @@ export function followDeviceTimezone(): AppThunk {
 export function countUnsentWork(): AppThunk<
   Promise<{recordingCount: number; changeCount: number}>
 > {
-  return async (_dispatch, getState, {recordingDrafts, writeQueue}) => {
+  return async (_dispatch, getState, {cache, recordingDrafts, writeQueue}) => {
     const drafts = await recordingDrafts.list();
+    const importJobs = await getImportJobTable(cache).readAll();
+    const operations = writeQueue.getOperations().filter(({status}) => status !== 'committed');
     return {
       recordingCount: selectUploadCount(getState()) + drafts.length,
-      changeCount: writeQueue.getOperations().filter(({status}) => status !== 'committed').length,
+      changeCount: operations.length + Object.keys(importJobs.rows).length,
     };
   };
 }
