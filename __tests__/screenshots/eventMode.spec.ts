@@ -122,6 +122,9 @@ test('Event mode without data, and its imports', async ({page, account}) => {
   await getButton(page, 'Set the location on the map').click();
   await waitUntilMapIsDrawn(page);
   await captureScreen(page, 'event-map-edit');
+  await page.getByLabel('Tap the map, or type coordinates').fill('-16.8, 179.99');
+  await captureScreen(page, 'event-map-antimeridian');
+  await getButton(page, 'Clear').click();
   await getButton(page, 'Back').click();
 
   await openTab(page, 'My agenda');

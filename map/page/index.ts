@@ -71,6 +71,7 @@ map.on('click', ({latlng}) => {
 });
 
 window.showMap = state => {
+  document.body.className = state.mode;
   showPin(state);
   if (state.scheme !== currentState?.scheme) {
     applyScheme(state.scheme);

@@ -6,9 +6,19 @@ body,
   height: 100%;
   margin: 0;
   background: var(--water);
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, Roboto, sans-serif;
   -webkit-tap-highlight-color: transparent;
   user-select: none;
+}
+
+/* The preview lies under the status bar, whose text must not mix with the labels. */
+.preview::after {
+  content: '';
+  position: fixed;
+  inset: 0 0 auto;
+  z-index: 500;
+  height: 72px;
+  background: linear-gradient(var(--background) 25%, transparent);
 }
 
 .pin path {

@@ -13,6 +13,7 @@ import type {MapState} from '../../core/eventMode/mapState';
 import {MAX_TILE_ZOOM, type TileSet} from '../tileSet';
 
 const ATTRIBUTION = 'Natural Earth · GeoNames (CC BY 4.0)';
+const LABEL_PADDING = 11;
 /** A city is drawn as a major one this many zoom levels after its label first shows. */
 const MAJOR_CITY_ZOOM_DISTANCE = 3;
 
@@ -55,10 +56,10 @@ export function createTileLayer(scheme: MapState['scheme']): GridLayer {
         filter: (zoom, city) => Number(city.props.minZoom) <= zoom,
         sort: (a, b) => Number(a.minZoom) - Number(b.minZoom),
         symbolizer: new Padding(
-          6,
+          LABEL_PADDING,
           new CenteredTextSymbolizer({
             font: (zoom, city) =>
-              `${isMajorCity(zoom, city?.props.minZoom) ? '600 14px' : '400 12px'} system-ui, sans-serif`,
+              `${isMajorCity(zoom, city?.props.minZoom) ? '600 14px' : '400 12px'} -apple-system, Roboto, sans-serif`,
             fill: (zoom, city) => (isMajorCity(zoom, city?.props.minZoom) ? text : secondary),
             stroke: land,
             width: 1.5,

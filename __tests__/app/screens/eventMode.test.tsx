@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DAY_MS, HOUR_MS} from '../../../core/time/durations';
 import {
   buildEncounter,
@@ -184,6 +184,19 @@ describe('I met someone', () => {
     await pressButton('Save');
 
     expect(Object.keys(getRecords().contacts)).toHaveLength(expectedCount);
+  });
+
+  test('a voice note is linked to the person and to the event', async () => {
+    const {device, getRecords} = await renderEncounter('Maya Chen');
+    await pressButton('Save with a voice note');
+    await pressButton('Start recording');
+    await act(() => device.audioRecorder.captureAudio('speech'));
+
+    await pressButton(/^Stop/);
+
+    expect(Object.values(getRecords().interactions)).toMatchObject([
+      {kind: 'voice_note', contactIds: ['maya'], eventId: 'summit'},
+    ]);
   });
 
   test('a name is required', async () => {

@@ -39,12 +39,9 @@ function rankDescriptions(descriptions: string[], fields: object) {
 describe('exhibitors', () => {
   test.each([
     ['Product analytics', {goals: 'Find an analytics partner'}, 'Matches your goal “analytics”'],
-    [
-      'We recruit designers',
-      {goals: 'Hire a designer'},
-      'Matches your goal “designer” · Related to your goal “Hire”',
-    ],
+    ['We recruit designers', {goals: 'Hire a designer'}, 'Matches your goal “designer”'],
     ['Venture capital for founders', {goals: 'Meet investors'}, 'Related to your goal “investors”'],
+    ['Seed fund', {goals: 'Close our seed round'}, 'Related to your goal “seed round”'],
     ['AI-powered search', {goals: 'Learn about AI'}, 'Matches your goal “AI”'],
     ['Café equipment', {goals: 'cafes'}, 'Matches your goal “cafes”'],
     ['産業用ロボットの開発', {goals: 'ロボットを探す'}, 'Matches your goal “ロボット”'],

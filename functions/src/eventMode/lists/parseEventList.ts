@@ -55,7 +55,7 @@ function createCellReader(cells: string[], fields: ListColumnField[]): CellReade
     cells
       .filter((cell, index) => fields[index] === field && cell && !MISSING_VALUE.test(cell))
       .join(SPACE_JOINED_FIELDS.includes(field) ? ' ' : ', ')
-      .replace(/\s+/g, ' ')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
       .normalize();
 }
 

@@ -6,6 +6,8 @@ import {CLOCK_TIME, RANGE_SEPARATOR} from './clockTimes';
 import {identifyListHeader} from './listColumns';
 import type {ParsedRow} from './types';
 
+/** A row can span lines, and a spreadsheet can export empty rows. */
+const MAX_LINE_COUNT = 20 * MAX_LIST_ITEM_COUNT;
 const MAX_MALFORMED_ROW_COUNT = 10;
 const SAMPLE_LINE_COUNT = 50;
 const MAX_TYPED_CELL_COUNT = 20;
@@ -76,7 +78,11 @@ export function readListTable(
   text: string,
   list: EventList,
 ): {table: Table; malformedRows: ParsedRow[]} {
-  const lines = text.split(/\r{0,2}\n|\r/).map(line => removeListMarker(line, list));
+  const sourceLines = text.split(/\r{0,2}\n|\r/, MAX_LINE_COUNT + 1);
+  if (sourceLines.length > MAX_LINE_COUNT) {
+    throw new ListRefusedError('list_too_long');
+  }
+  const lines = sourceLines.map(line => removeListMarker(line, list));
   const typedTable = readTypedList(lines, list);
   if (typedTable) {
     return {table: typedTable, malformedRows: []};

@@ -21,11 +21,13 @@ function matchTopic(topic: Topic, index: TextIndex): Map<number, Topic> {
     const hits = postings.filter(({strengths}) => strengths.has(textIndex));
     if (hits.length >= getRequiredWordCount(topic, words.length)) {
       const strength = combineWeights(hits.map(({strengths}) => strengths.get(textIndex) ?? 0));
+      const isPartialGoal = topic.kind === 'goal' && hits.length < words.length;
       const matchedWords = hits.map(({word}) => word);
       matches.set(textIndex, {
         ...topic,
         words: matchedWords,
-        label: hits.length === words.length ? topic.label : matchedWords.join(' '),
+        kind: isPartialGoal ? 'relatedGoal' : topic.kind,
+        label: isPartialGoal || hits.length === words.length ? topic.label : matchedWords.join(' '),
         weight: topic.weight * strength * Math.cbrt(hits.length / words.length),
       });
     }

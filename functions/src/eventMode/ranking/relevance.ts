@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import memoize from 'lodash/memoize';
 import orderBy from 'lodash/orderBy';
 import round from 'lodash/round';
@@ -6,7 +7,7 @@ import type {Evidence} from './types';
 
 /** Many weak reasons must not add up to more than a goal. */
 const MAX_COUNTED_REASON_COUNT = 4;
-const MAX_DISPLAYED_REASON_COUNT = 2;
+const MIN_SECOND_REASON_WEIGHT = 0.25;
 
 /** Combines independent weights from 0 to 1 as a noisy OR. */
 export function combineWeights(weights: number[]): number {
@@ -18,6 +19,19 @@ export function computeScore(evidence: Pick<Evidence, 'weight'>[]): number {
   return round(combineWeights(weights.slice(0, MAX_COUNTED_REASON_COUNT)), 2);
 }
 
+function getSource({kind}: Evidence): Evidence['kind'] {
+  return kind === 'relatedGoal' ? 'goal' : kind;
+}
+
+/** Returns the strongest reason, and the next one that has another source and some weight. */
+function selectMainReasons(evidence: Evidence[]): Evidence[] {
+  const [first, ...others] = orderBy(evidence, 'weight', 'desc');
+  const second = others.find(
+    other => getSource(other) !== getSource(first) && other.weight >= MIN_SECOND_REASON_WEIGHT,
+  );
+  return compact([first, second]);
+}
+
 /** Returns a function that states the strongest reasons in `language`. */
 export function createReasonFormatter(language: string): (evidence: Evidence[]) => string {
   const t = getEventModeTranslator(language);
@@ -25,9 +39,5 @@ export function createReasonFormatter(language: string): (evidence: Evidence[]) 
     ({kind, label, count = 1}: Evidence) => t(`reasons.${kind}`, {label, count}),
     ({kind, label}) => `${kind}:${label}`,
   );
-  return evidence =>
-    orderBy(evidence, 'weight', 'desc')
-      .slice(0, MAX_DISPLAYED_REASON_COUNT)
-      .map(formatEvidence)
-      .join(' · ');
+  return evidence => selectMainReasons(evidence).map(formatEvidence).join(' · ');
 }
