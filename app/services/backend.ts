@@ -33,7 +33,12 @@ export interface VersionedDocument<Data = unknown> {
   version: number;
 }
 
+/** Commits can land out of timestamp order, but within this difference of versions: a minute. */
+export const MAX_VERSION_SKEW = 60_000_000;
+
 export interface CollectionObserver {
+  /** A part of a collection's first read, latest first. */
+  onPage(documents: VersionedDocument[]): void;
   /** The listener is current; `documents` have changed since the previous call. */
   onCurrent(documents: VersionedDocument[]): void;
   onDisconnect(): void;
@@ -46,7 +51,12 @@ export class WriteRejectedError extends Error {}
 
 /** One account's part of Firestore. */
 export interface RemoteDatabase {
-  listen(collection: string, afterVersion: number, observer: CollectionObserver): Unsubscribe;
+  /** Without `afterVersion`, it first reads the collection's older documents in pages. */
+  listen(
+    collection: string,
+    afterVersion: number | undefined,
+    observer: CollectionObserver,
+  ): Unsubscribe;
   /** Commits `writes` atomically, at most once for `operationId`. */
   commit(operationId: string, writes: Write[]): Promise<void>;
   /** Calls `onDelivered` once the running listeners have delivered what the operation changed. */

@@ -11,6 +11,7 @@ import {getCollectionPath, getRecordPath} from '../../core/records/collections';
 import type {RemoteDatabase} from './backend';
 import {requireSignedInUser} from './firebaseAuth';
 import {commitOperation, getReceiptPath} from './firestoreCommit';
+import {startFirstRead} from './firestoreFirstRead';
 import {listenToCollection, listenToDocument} from './firestoreListeners';
 
 export function createFirestoreDatabase(
@@ -19,10 +20,15 @@ export function createFirestoreDatabase(
   ownerId: string,
 ): RemoteDatabase {
   return {
-    listen: (name, afterVersion, observer) =>
-      name === 'users'
-        ? listenToDocument(firestore, getRecordPath(ownerId, name, ownerId), observer)
-        : listenToCollection(firestore, getCollectionPath(ownerId, name), afterVersion, observer),
+    listen(name, afterVersion, observer) {
+      if (name === 'users') {
+        return listenToDocument(firestore, getRecordPath(ownerId, name, ownerId), observer);
+      }
+      const path = getCollectionPath(ownerId, name);
+      return afterVersion === undefined
+        ? startFirstRead(firestore, path, observer)
+        : listenToCollection(firestore, path, afterVersion, observer);
+    },
     async commit(operationId, writes) {
       await requireSignedInUser(auth, ownerId);
       await commitOperation(firestore, ownerId, operationId, writes);

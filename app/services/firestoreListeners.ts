@@ -14,7 +14,7 @@ import type {CollectionObserver, VersionedDocument} from './backend';
 const MICROSECONDS_PER_SECOND = 1_000_000;
 const NANOSECONDS_PER_MICROSECOND = 1000;
 
-function parseDocument({updatedAt, ...data}: DocumentData): VersionedDocument {
+export function parseDocument({updatedAt, ...data}: DocumentData): VersionedDocument {
   const {seconds, nanoseconds} = updatedAt as Timestamp;
   return {
     data,
@@ -23,7 +23,7 @@ function parseDocument({updatedAt, ...data}: DocumentData): VersionedDocument {
   };
 }
 
-function convertToTimestamp(version: number): Timestamp {
+export function convertToTimestamp(version: number): Timestamp {
   return new Timestamp(
     Math.floor(version / MICROSECONDS_PER_SECOND),
     (version % MICROSECONDS_PER_SECOND) * NANOSECONDS_PER_MICROSECOND,

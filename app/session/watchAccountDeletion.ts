@@ -8,6 +8,7 @@ import type {Session} from './openSession';
 export function watchAccountDeletion(session: Session): Session {
   const {store, services} = session;
   const unsubscribe = services.database.listen(DELETION_MARKERS, 0, {
+    onPage: noop,
     onCurrent(markers) {
       if (markers.length > 0) {
         store.dispatch(finishAccountDeletion());

@@ -9,15 +9,19 @@ import {TOMBSTONES} from '../../core/records/planMutations';
 import type {RecordKey} from '../../core/records/writes';
 import {MINUTE_MS, SECOND_MS} from '../../core/time/durations';
 import type {Unsubscribe} from '../device/systemServices';
-import type {RemoteDatabase, VersionedDocument} from '../services/backend';
+import {MAX_VERSION_SKEW, type RemoteDatabase, type VersionedDocument} from '../services/backend';
 import type {ServerChange, ServerRecords} from './serverRecords';
 
-/** Commits can land out of timestamp order, so a cursor is stored only after this long online. */
+/** Commits can land out of timestamp order, so the latest version becomes the cursor only after this long online. */
 export const CURSOR_DELAY_MS = MINUTE_MS;
 export const RESTART_DELAY_MS = 10 * SECOND_MS;
 
 export type ListenedCollection = CollectionName | typeof TOMBSTONES;
-type ChangeListener = (collection: ListenedCollection, changedKeys: RecordKey[]) => void;
+type ChangeListener = (
+  collection: ListenedCollection,
+  changedKeys: RecordKey[],
+  isCurrent: boolean,
+) => void;
 type ErrorListener = (collection: ListenedCollection) => void;
 
 function convertToChange(
@@ -52,34 +56,37 @@ function startListener(
     serverRecords.saveCursor(collection, version).catch(noop);
   }
 
-  function handleDocuments(documents: VersionedDocument[]): void {
-    onChange(
-      collection,
-      serverRecords.applyChanges(documents.map(document => convertToChange(collection, document))),
-    );
-    const storedVersion = serverRecords.cursors[collection];
+  function applyDocuments(documents: VersionedDocument[], isCurrent: boolean): void {
+    const changes = documents.map(document => convertToChange(collection, document));
+    onChange(collection, serverRecords.applyChanges(changes), isCurrent);
     latestVersion = documents.reduce(
       (maxVersion, {version}) => Math.max(maxVersion, version),
       latestVersion,
     );
+  }
+
+  function handleCurrentDocuments(documents: VersionedDocument[]): void {
+    applyDocuments(documents, true);
+    const storedVersion = serverRecords.cursors[collection];
     if (latestVersion !== storedVersion) {
-      saveCursor(storedVersion ?? 0);
+      saveCursor(Math.max(storedVersion ?? 0, latestVersion - MAX_VERSION_SKEW));
       setTimer(() => saveCursor(latestVersion), CURSOR_DELAY_MS);
     }
   }
 
-  function subscribe(): void {
-    unsubscribe = database.listen(collection, serverRecords.cursors[collection] ?? 0, {
-      onCurrent: handleDocuments,
+  function listenFromCursor(): void {
+    unsubscribe = database.listen(collection, serverRecords.cursors[collection], {
+      onPage: documents => applyDocuments(documents, false),
+      onCurrent: handleCurrentDocuments,
       onDisconnect: () => clearTimeout(timer),
       onError() {
         onError(collection);
-        setTimer(subscribe, RESTART_DELAY_MS);
+        setTimer(listenFromCursor, RESTART_DELAY_MS);
       },
     });
   }
 
-  subscribe();
+  listenFromCursor();
   return () => {
     clearTimeout(timer);
     unsubscribe();

@@ -80,10 +80,11 @@ export async function loadSync(
       stopListeners = startListeners(
         database,
         serverRecords,
-        (collection, changedKeys) => {
-          const changes = publishRecords(writeQueue.getOperations(), changedKeys, collection);
+        (collection, changedKeys, isCurrent) => {
+          const loadedCollection = isCurrent ? collection : undefined;
+          const changes = publishRecords(writeQueue.getOperations(), changedKeys, loadedCollection);
           changes.filter(({record}) => !record).forEach(onDeleted);
-          deliveryWatcher.setListenerRunning(collection, true);
+          deliveryWatcher.setListenerRunning(collection, isCurrent);
         },
         collection => deliveryWatcher.setListenerRunning(collection, false),
       );

@@ -40,6 +40,24 @@ test('the cursor advances after the listener has been current for a minute', asy
   expect(await readCursor()).toBe(500);
 });
 
+test('the cursor advances at once to a minute before the latest version', async () => {
+  const {observer, readCursor} = await receiveContact();
+
+  observer.onCurrent([{data: buildContact(), version: 90_000_000}]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await readCursor()).toBe(30_000_000);
+});
+
+test('a page does not advance the cursor', async () => {
+  const {observer, readCursor} = await receiveContact();
+
+  observer.onPage([{data: buildContact(), version: 90_000_000}]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await readCursor()).toBe(0);
+});
+
 test('a disconnection cancels the advance of the cursor', async () => {
   const {observer, readCursor} = await receiveContact();
 

@@ -1,4 +1,5 @@
 import {getFirestore} from 'firebase-admin/firestore';
+import {FIRST_READ_PAGE_SIZE} from '../../../app/services/firestoreFirstRead';
 import {buildPingWrites} from '../../../core/contacts/pingWrites';
 import {buildCreateWrite, buildDeleteWrite, buildUpdateWrite} from '../../../core/records/writes';
 import {connectAdminApp} from '../../../dev/functions/adminApp';
@@ -21,6 +22,21 @@ async function launchWithContact() {
 function buildRenameWrites(name) {
   return [buildUpdateWrite('contacts', 'maya', {name})];
 }
+
+test('the first read gets recent documents and more than a page of equally old ones', async () => {
+  const account = await createTestAccount(firestore);
+  const batch = firestore.batch();
+  for (let index = 0; index <= FIRST_READ_PAGE_SIZE; index++) {
+    const ping = {...buildPing({id: `old-${index}`}), updatedAt: new Date('2026-01-01')};
+    batch.set(firestore.doc(`users/${account.ownerId}/pings/${ping.id}`), ping);
+  }
+  await batch.commit();
+  await account.saveRecords({pings: [buildPing({id: 'recent'})]});
+
+  const app = await (await connectPhone(account)).launchApp();
+
+  await waitUntil(() => expect(Object.keys(app.getRecords().pings)).toHaveLength(502));
+});
 
 test('a write shows in the store before it is sent', async () => {
   const {phone, app} = await launchWithContact();
