@@ -1,6 +1,5 @@
 import {createInstance} from 'i18next';
-import mapValues from 'lodash/mapValues';
-import {DEFAULT_LANGUAGE, type Language} from './languages';
+import {DEFAULT_LANGUAGE, type Language, LANGUAGES} from './languages';
 
 /** The dotted paths of the strings in `Strings`, without i18next's plural and context suffixes. */
 export type TranslationKey<Strings> = {
@@ -25,7 +24,10 @@ export function createTranslator<Strings extends object>(
 ): Translator<Strings> {
   const i18n = createInstance();
   i18n.init({
-    resources: mapValues(resources, translation => ({translation})),
+    // The extension bundles this, and Firefox's linter flags lodash's `Function` constructor.
+    resources: Object.fromEntries(
+      LANGUAGES.map(language => [language, {translation: resources[language]}]),
+    ),
     lng: user?.language ?? DEFAULT_LANGUAGE,
     fallbackLng: DEFAULT_LANGUAGE,
     initAsync: false,

@@ -115,3 +115,13 @@ test('the deletion marker hides the card before it is erased', async () => {
 
   expect((await fetchCard()).status).toBe(404);
 });
+
+test('the page is written in the first supported language of Accept-Language', async () => {
+  const {backend, card} = await publishCard();
+
+  const response = await fetch(`${backend.url}/c/${card.slug}`, {
+    headers: {'Accept-Language': 'sv, fr-CA;q=0.9, en;q=0.8'},
+  });
+
+  expect(await response.text()).toContain('Enregistrer le contact');
+});

@@ -1,3 +1,4 @@
+import {buildUpdateWrite} from '../../../core/records/writes';
 import {DAY_MS} from '../../../core/time/durations';
 import {createMessagingSender} from '../../../functions/src/integrations/bots/outgoingMessages';
 import {buildWav} from '../../support/audio';
@@ -261,4 +262,11 @@ describe('notifications', () => {
       createMessagingSender(backend.services).send(account.ownerId, REMINDER),
     ).resolves.toBeUndefined();
   });
+});
+
+test('a reply is written in user.language', async () => {
+  const {account, chat} = await startPairedChat();
+  await account.commit([buildUpdateWrite('users', account.ownerId, {language: 'pt-BR'})]);
+
+  expect(await chat.sendInput(NOOR)).toBe('Adicionei Noor Haddad aos seus contatos.');
 });

@@ -127,3 +127,9 @@ test("a task's link redirects to the app", async () => {
 
   expect(response.headers.get('location')).toBe(`afterword://tasks/${DUE_TASK.id}`);
 });
+
+test('the weekly e-mail is written in user.language', async () => {
+  const {emails} = await runMonday({tasks: [DUE_TASK]}, {language: 'de-AT'});
+
+  expect(emails).toMatchObject([{subject: 'Deine Woche: 1 Aufgabe'}]);
+});

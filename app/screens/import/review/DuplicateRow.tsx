@@ -59,8 +59,8 @@ export const DuplicateRow = memo(
         <SegmentedControl
           isInset
           options={[
-            {value: 'merge', label: t('import.review.merge')},
-            {value: 'skip', label: t('common.skip')},
+            {value: 'merge', label: t('import.review.options.merge.title')},
+            {value: 'skip', label: t('import.review.options.skip.title')},
           ]}
           value={action}
           onChange={nextAction => onActionChange([row], nextAction)}
