@@ -154,7 +154,7 @@ async function previewAccountContacts({backend, owner, providers, startFaults}, 
   startFaults();
 
   let response = await requestPreview();
-  while (response.body.code === 'provider_unavailable') {
+  for (let count = 0; count < 10 && response.body.code === 'provider_unavailable'; count++) {
     response = await requestPreview();
   }
 
