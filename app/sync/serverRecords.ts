@@ -1,6 +1,6 @@
 import isPlainObject from 'lodash/isPlainObject';
 import type {AnyRecord, CollectionName} from '../../core/records/collections';
-import type {RecordKey} from '../../core/records/writes';
+import {formatRecordKey, type RecordKey} from '../../core/records/writes';
 import type {VersionedDocument} from '../services/backend';
 import type {PersistedCache} from './persistedCache';
 
@@ -53,14 +53,18 @@ export async function loadServerRecords(cache: PersistedCache): Promise<ServerRe
     return loadServerRecords(cache);
   }
   const changedBucketKeys = new Set<string>();
+  /** A page of the first read can arrive after the tombstone of one of its records. */
+  const deletionVersions = new Map<string, number>();
   let lastFlush = Promise.resolve();
 
   function applyChange(change: ServerChange): boolean {
     const {id, record, version} = change;
     const bucketKey = getBucketKey(change);
     const bucket = (buckets[bucketKey] ??= {});
-    const isNewer = id in bucket ? version > bucket[id].version : record !== undefined;
-    if (!isNewer) {
+    if (!record) {
+      deletionVersions.set(formatRecordKey(change), version);
+    }
+    if (version <= (bucket[id]?.version ?? deletionVersions.get(formatRecordKey(change)) ?? -1)) {
       return false;
     }
     if (record) {

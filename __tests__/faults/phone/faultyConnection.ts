@@ -63,11 +63,17 @@ function createListeners(server: FakeServer, appProcess: AppProcess) {
   server.changeListeners.add(scheduleNotification);
   appProcess.subscribeToFaults(scheduleNotification);
   return {
-    listen(collection: string, afterVersion: number, observer: CollectionObserver) {
+    listen(collection: string, afterVersion: number | undefined, observer: CollectionObserver) {
       let sentVersion = afterVersion;
       return subscribe({
         ...observer,
         sendSnapshot() {
+          if (sentVersion === undefined) {
+            observer.onPage(server.listDocuments(collection));
+            sentVersion = server.version;
+            scheduleNotification();
+            return;
+          }
           observer.onCurrent(
             server.listDocuments(collection).filter(({version}) => version > sentVersion),
           );
