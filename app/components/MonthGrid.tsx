@@ -4,6 +4,7 @@ import {isSameDay} from 'date-fns/isSameDay';
 import {isSameMonth} from 'date-fns/isSameMonth';
 import {startOfDay} from 'date-fns/startOfDay';
 import {startOfMonth} from 'date-fns/startOfMonth';
+import upperFirst from 'lodash/upperFirst';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -111,7 +112,7 @@ export function MonthGrid({selectedDay, onSelectDay, getDayMarker}: MonthGridPro
     <Card style={styles.card}>
       <Row gap={SPACING.small} style={styles.header}>
         <AppText role="heading" variant="section">
-          {formatDate(selectedDay, {month: 'long', year: 'numeric'})}
+          {upperFirst(formatDate(selectedDay, {month: 'long', year: 'numeric'}))}
         </AppText>
         <Spacer />
         {!isSameDay(selectedDay, todayStart) && (

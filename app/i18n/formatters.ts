@@ -1,6 +1,7 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import type {TFunction} from 'i18next';
 import memoize from 'lodash/memoize';
+import upperFirst from 'lodash/upperFirst';
 
 export interface Formatters {
   /** Formats `at` with any `Intl` options, in the interface's locale. */
@@ -97,7 +98,7 @@ export function createFormatters({
     formatTime,
     formatDay,
     formatLongDay,
-    formatDayHeading: at => getAdjacentDayName(at) ?? formatLongDay(at),
+    formatDayHeading: at => getAdjacentDayName(at) ?? upperFirst(formatLongDay(at)),
     formatDayAndTime: at => t('time.dayAndTime', {day: formatDay(at), time: formatTime(at)}),
     formatDuration,
   };

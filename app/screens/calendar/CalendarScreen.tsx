@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {startOfDay} from 'date-fns/startOfDay';
+import upperFirst from 'lodash/upperFirst';
 import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TabHeader} from '../../components/Header';
@@ -27,7 +28,9 @@ export function CalendarScreen(): ReactElement {
     <Screen>
       <TabHeader
         title={
-          isMonthOpen ? t('navigation.tabs.Calendar') : formatDate(selectedDay, {month: 'long'})
+          isMonthOpen
+            ? t('navigation.tabs.Calendar')
+            : upperFirst(formatDate(selectedDay, {month: 'long'}))
         }
         caption={isMonthOpen ? undefined : formatDate(selectedDay, {year: 'numeric'})}>
         {selectedDay !== today && !isMonthOpen && (
