@@ -1,7 +1,7 @@
 import {startOfDay} from 'date-fns/startOfDay';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {addDays} from 'date-fns/addDays';
-import {getChangedFields} from '../records/applyWrites';
+import {getFormChanges} from '../records/formChanges';
 import {HOUR_MS} from '../time/durations';
 import {getEventDays, getNextDayStart} from './agenda';
 import type {EventFormValues} from './schemas';
@@ -62,10 +62,11 @@ export function moveStart(period: EventPeriod, startAt: number): EventPeriod {
 /** The fields of the period change together, so that edits from two devices cannot invert it. */
 export function getEventChanges(
   initialValues: EventFormValues,
+  currentEvent: CalendarEvent,
   values: EventFormValues,
   timeZone: string,
 ): Partial<CalendarEvent> {
-  const changes = getChangedFields(initialValues, values);
+  const changes = getFormChanges(initialValues, currentEvent, values);
   const {startAt, endAt, allDay} = values;
   const hasMoved = 'startAt' in changes || 'endAt' in changes || 'allDay' in changes;
   return hasMoved ? {...changes, startAt, endAt, allDay, timeZone} : changes;

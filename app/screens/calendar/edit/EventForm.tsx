@@ -57,7 +57,7 @@ export function EventForm({event, day}: {event?: CalendarEvent; day?: number}): 
     const now = Date.now();
     dispatch(
       event
-        ? updateEvent(event, getEventChanges(defaultValues, values, timeZone))
+        ? updateEvent(event, getEventChanges(defaultValues, event, values, timeZone))
         : saveWrites(
             buildEventCreationWrites(createEvent({...values, ownerId, timeZone}, now), now),
           ),

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {MAX_EVENT_NOTES_LENGTH} from '../../../../core/calendar/events';
 import type {CalendarEvent} from '../../../../core/calendar/types';
-import {getChangedFields} from '../../../../core/records/applyWrites';
+import {getFormChanges} from '../../../../core/records/formChanges';
 import {RowGroup} from '../../../components/Card';
 import {FormScreen} from '../../../components/FormScreen';
 import {Notice} from '../../../components/Notice';
@@ -26,7 +26,7 @@ export function EventNotesForm({event}: {event: CalendarEvent}): ReactElement {
   const [initialEvent] = useState(event);
   const [notes, setNotes] = useState(event.notes);
   const [professional, setProfessional] = useState(event.professional);
-  const changes = getChangedFields(initialEvent, {notes, professional});
+  const changes = getFormChanges(initialEvent, event, {notes, professional});
   const closeScreen = useCloseScreen(!isEmpty(changes));
   const error = notes.length > MAX_EVENT_NOTES_LENGTH ? t('validation.tooLong') : undefined;
   return (

@@ -7,7 +7,7 @@ import {
   MAX_NOTES_LENGTH,
 } from '../../../../core/interactions/interactionWrites';
 import type {Interaction} from '../../../../core/interactions/types';
-import {getChangedFields} from '../../../../core/records/applyWrites';
+import {getFormChanges} from '../../../../core/records/formChanges';
 import {buildUpdateWrite} from '../../../../core/records/writes';
 import {RowGroup} from '../../../components/Card';
 import {FormScreen} from '../../../components/FormScreen';
@@ -30,7 +30,7 @@ function InteractionForm({interaction}: {interaction: Interaction}): ReactElemen
   const [title, setTitle] = useState(interaction.title ?? '');
   const [notes, setNotes] = useState(interaction.notes);
   const [occurredAt, setOccurredAt] = useState(interaction.occurredAt);
-  const changedFields = getChangedFields(initialValues, {
+  const changedFields = getFormChanges(initialValues, interaction, {
     title: title.trim() || null,
     notes,
     occurredAt,

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getFirstName} from '../../../../core/contacts/names';
-import {getChangedFields} from '../../../../core/records/applyWrites';
+import {getFormChanges} from '../../../../core/records/formChanges';
 import {getAdjustedRemindAt} from '../../../../core/tasks/deadlines';
 import {taskSchema} from '../../../../core/tasks/schemas';
 import {type Task, TASK_PRIORITIES, TASK_STATUSES} from '../../../../core/tasks/types';
@@ -43,7 +43,11 @@ export function TaskForm({initialTask, isNew}: {initialTask: Task; isNew: boolea
 
   function saveTask(task: Task): void {
     closeScreen(() =>
-      dispatch(isNew ? addTask(task) : updateTask(storedTask, getChangedFields(initialTask, task))),
+      dispatch(
+        isNew
+          ? addTask(task)
+          : updateTask(storedTask, getFormChanges(initialTask, storedTask, task)),
+      ),
     );
   }
 
