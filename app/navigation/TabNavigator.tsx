@@ -2,18 +2,19 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type {ComponentType, ReactElement} from 'react';
+import type {ComponentType, PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
 import {useTheme} from '../context/ThemeContext';
+import {CalendarScreen} from '../screens/calendar/CalendarScreen';
+import {CardScreen} from '../screens/card/CardScreen';
 import {ContactsScreen} from '../screens/contacts/ContactsScreen';
 import {FeedScreen} from '../screens/feed/FeedScreen';
 import {TasksScreen} from '../screens/tasks/TasksScreen';
+import {TabStoreProvider} from './TabStoreProvider';
 import type {TabParamList} from './types';
-import {CalendarScreen} from '../screens/calendar/CalendarScreen';
-import {CardScreen} from '../screens/card/CardScreen';
 
 const TAB_BAR_HEIGHT = 54;
 
@@ -52,12 +53,17 @@ export const TABS = [
   defineTab('Card', CardScreen, 'qr-code', 'qr-code-outline'),
 ];
 
+function renderTabLayout({children}: PropsWithChildren): ReactElement {
+  return <TabStoreProvider>{children}</TabStoreProvider>;
+}
+
 export function TabNavigator(): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={renderTabLayout}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,

@@ -18,6 +18,7 @@ import type {RecordMap} from '../../../core/records/collections';
 import {selectNow} from '../slices/environmentSlice';
 import type {RootState} from '../store';
 import {createListSelector, selectRecord} from './recordSelectors';
+import {selectTasks} from './taskSelectors';
 
 const SUGGESTION_COUNT = 3;
 
@@ -107,7 +108,6 @@ export const selectDeletedContacts = createSelector(selectContacts, selectNow, (
 );
 
 const selectInteractions = createListSelector('interactions');
-const selectTasks = createListSelector('tasks');
 const selectPings = createListSelector('pings');
 export const selectImportantDates = createListSelector('importantDates');
 

@@ -1,4 +1,6 @@
+import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
+import range from 'lodash/range';
 import type {ColumnMapping} from '../../../core/import/columns';
 import {computeChecksum} from '../../../core/import/importIds';
 import {assertByteCount, assertContactCount, ImportRefusedError} from '../../../core/import/limits';
@@ -17,6 +19,7 @@ import type {AppThunk} from '../store';
 
 /** The share of the progress bar that the upload fills. The pages fill the rest. */
 const UPLOAD_FRACTION = 0.6;
+const DOWNLOAD_CONCURRENCY = 4;
 
 export type ImportRequest =
   | {kind: 'file'; path: FilePath; name: string; mapping?: ColumnMapping}
@@ -45,11 +48,11 @@ async function downloadPages(
   }
   const {pageCount, ...content} = response;
   const pages = [content.contacts];
-  while (pages.length < pageCount) {
+  const downloadPage = (pageIndex: number): Promise<ImportedContact[]> =>
+    api.request('GET', `/import-previews/${content.contentId}/pages/${pageIndex}`);
+  for (const pageIndexes of chunk(range(1, pageCount, 1), DOWNLOAD_CONCURRENCY)) {
     onProgress(UPLOAD_FRACTION + ((1 - UPLOAD_FRACTION) * pages.length) / pageCount);
-    pages.push(
-      await api.request('GET', `/import-previews/${content.contentId}/pages/${pages.length}`),
-    );
+    pages.push(...(await Promise.all(pageIndexes.map(downloadPage))));
   }
   return {...content, contacts: pages.flat()};
 }

@@ -12,12 +12,14 @@ import {useSheet} from '../../hooks/useSheet';
 import {NotificationBell} from '../notifications/NotificationBell';
 import {CreateActionSheet} from './CreateActionSheet';
 import {FeedList} from './FeedList';
+import {useTabPreloading} from './useTabPreloading';
 
 export function FeedScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatLongDay} = useFormatters();
   const createSheet = useSheet();
+  useTabPreloading();
   return (
     <Screen>
       <TabHeader title={t('navigation.tabs.Feed')} caption={formatLongDay(Date.now())}>

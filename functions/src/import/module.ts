@@ -116,7 +116,7 @@ export function createImportModule(
       validateInput(pageIndexSchema, params.pageIndex),
     );
     response
-      .set('Cache-Control', 'no-store')
+      .set({'Cache-Control': 'no-store', 'Content-Encoding': 'gzip'})
       .type('json')
       .send(await readVerifiedFile(fileStore, key));
   });

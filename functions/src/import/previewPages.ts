@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 import {buffer} from 'node:stream/consumers';
+import {gzipSync} from 'node:zlib';
 import range from 'lodash/range';
 import pMap from 'p-map';
 import {chunkByLength} from '../../../core/import/batches';
@@ -22,7 +23,7 @@ export async function readVerifiedFile(fileStore: FileStore, key: FileKey): Prom
   return buffer(streamFile(fileStore, key));
 }
 
-/** Returns the first page of contacts, and stores the others as files that expire. */
+/** Returns the first page of contacts, and stores the others as gzip files that expire. */
 export async function paginatePreview(
   services: Pick<PlatformServices, 'fileStore' | 'getNow'>,
   ownerId: string,
@@ -40,7 +41,11 @@ export async function paginatePreview(
   await pMap(
     range(1, pages.length),
     pageIndex =>
-      saveFile(services, getPageKey(ownerId, contentId, pageIndex), pageFiles[pageIndex]),
+      saveFile(
+        services,
+        getPageKey(ownerId, contentId, pageIndex),
+        gzipSync(pageFiles[pageIndex], {level: 1}),
+      ),
     {concurrency: WRITE_CONCURRENCY},
   );
   return {...parsed, contacts: pages[0], contentId, pageCount: pages.length};

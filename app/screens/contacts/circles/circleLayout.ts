@@ -9,7 +9,7 @@ export const AVATAR_DIAMETER = 0.92;
 
 /** The distance from a ring's label to the centre of the nearest avatar. */
 const LABEL_CLEARANCE = 1.1;
-const MAX_SLOT_COUNT = 16;
+const MAX_SLOT_COUNT = 12;
 
 export interface Point {
   x: number;
