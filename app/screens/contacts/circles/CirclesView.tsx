@@ -1,6 +1,14 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
-import {type ReactElement, useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, type View} from 'react-native';
 import Animated, {useAnimatedRef, useSharedValue} from 'react-native-reanimated';
@@ -33,6 +41,8 @@ export function CirclesView({onOpenList}: CirclesViewProps): ReactElement {
   const now = useAppSelector(selectNow);
   const activeContacts = useAppSelector(selectActiveContacts);
   const contactsByCircle = useMemo(() => groupBy(activeContacts, 'circle'), [activeContacts]);
+  // Each avatar sets up a gesture, so the rings are drawn first.
+  const hasAvatars = useDeferredValue(true, false);
   const [droppedId, setDroppedId] = useState<string>();
   const boardSize = Math.min(useWindowDimensions().width - 2 * SPACING.small, MAX_BOARD_SIZE);
   const ringWidth = boardSize / 2 / BOARD_RADIUS;
@@ -90,12 +100,14 @@ export function CirclesView({onOpenList}: CirclesViewProps): ReactElement {
         collapsable={false}
         style={[styles.board, {width: boardSize, height: boardSize}]}>
         <Rings target={target} />
-        <AvatarSlots
-          groups={groups}
-          size={AVATAR_DIAMETER * ringWidth}
-          target={target}
-          onDrop={moveContact}
-        />
+        {hasAvatars && (
+          <AvatarSlots
+            groups={groups}
+            size={AVATAR_DIAMETER * ringWidth}
+            target={target}
+            onDrop={moveContact}
+          />
+        )}
       </Animated.View>
       <ChipBar>
         {groups.map(group => (
@@ -103,11 +115,13 @@ export function CirclesView({onOpenList}: CirclesViewProps): ReactElement {
         ))}
       </ChipBar>
       <ScreenSection>
-        <UnassignedTray
-          target={target}
-          onDrop={moveContact}
-          onOpenList={query => onOpenList({circle: 'unassigned', query})}
-        />
+        {hasAvatars && (
+          <UnassignedTray
+            target={target}
+            onDrop={moveContact}
+            onOpenList={query => onOpenList({circle: 'unassigned', query})}
+          />
+        )}
       </ScreenSection>
     </ScrollView>
   );

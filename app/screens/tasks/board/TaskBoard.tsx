@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import {type ReactElement, useCallback, useMemo, useState} from 'react';
+import {type ReactElement, useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
@@ -60,6 +60,8 @@ export function TaskBoard({tasks}: {tasks: Task[]}): ReactElement {
       ),
     [tasks],
   );
+  // The last column starts off screen, so it is drawn after the others.
+  const columnCount = useDeferredValue<number>(TASK_STATUSES.length, TASK_STATUSES.length - 1);
   const [menu, setMenu] = useState<{task: Task; openedAt: number} | null>(null);
   const openMenu = useCallback((task: Task) => setMenu({task, openedAt: Date.now()}), []);
   const moveTask = useCallback(
@@ -103,7 +105,7 @@ export function TaskBoard({tasks}: {tasks: Task[]}): ReactElement {
         scrollEventThrottle={32}
         onScroll={event => onScroll(event.nativeEvent.contentOffset.x)}
         contentContainerStyle={styles.columns}>
-        {TASK_STATUSES.map(status => (
+        {TASK_STATUSES.slice(0, columnCount).map(status => (
           <BoardColumn
             key={status}
             status={status}
