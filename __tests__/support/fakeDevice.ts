@@ -16,8 +16,6 @@ import {createFakeAccountServices} from './device/accountServices';
 import {createFakeIntegrationServices} from './device/integrationServices';
 import {createFakeEventModeServices} from './device/eventModeServices';
 
-export {createFakeStorage};
-
 export function createFakeFiles(files = new Map<string, File>()) {
   return new FakeFileSystem({
     get: async path => files.get(path),

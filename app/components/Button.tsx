@@ -47,7 +47,7 @@ export function Button({
         style,
       ]}
       {...props}>
-      {isLoading && <ActivityIndicator color={colors[foreground]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon name={icon} size={isSmall ? 17 : 20} color={foreground} />}
       <AppText variant={isSmall ? 'label' : 'button'} color={foreground} isCentered>
         {label}

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 import {loadOperationStore} from '../../../app/sync/operationStore';
 import {openPersistedCache} from '../../../app/sync/persistedCache';
-import {createFakeStorage} from '../../support/fakeDevice';
+import {createFakeStorage} from '../../../dev/device/fakeStorage';
 
 test('save also stores an earlier operation that a full disk refused', async () => {
   const storage = createFakeStorage();

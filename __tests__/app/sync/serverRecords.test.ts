@@ -1,7 +1,7 @@
 import {openPersistedCache} from '../../../app/sync/persistedCache';
 import {loadServerRecords} from '../../../app/sync/serverRecords';
 import {buildTask} from '../../support/factories';
-import {createFakeStorage} from '../../support/fakeDevice';
+import {createFakeStorage} from '../../../dev/device/fakeStorage';
 
 test('a page that arrives after a later tombstone does not restore its record', async () => {
   const records = await loadServerRecords(await openPersistedCache(createFakeStorage(), 'owner'));

@@ -49,7 +49,7 @@ function PublishPrompt({size}: {size: number}): ReactElement {
       {isPrivate || !isOnline || error ? (
         <Icon name={isPrivate ? 'lock-closed' : 'cloud-offline'} size={32} color="onFill" />
       ) : (
-        <ActivityIndicator size="large" color={GROUND_COLOR} />
+        <ActivityIndicator aria-hidden size="large" color={GROUND_COLOR} />
       )}
       <AppText variant="strong" color="onFill" isCentered>
         {isPrivate ? t('card.isPrivate') : pendingText}

@@ -86,7 +86,7 @@ function SourceList(): ReactElement {
         title={t(`import.sources.${source}.title`)}
         subtitle={t(`import.sources.${source}.hint`)}
         subtitleLineCount={5}
-        trailing={isBusy ? <ActivityIndicator color={colors.primary} /> : undefined}
+        trailing={isBusy ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined}
         onPress={onPress}
       />
     );

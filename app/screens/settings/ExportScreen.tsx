@@ -77,7 +77,7 @@ export function ExportScreen(): ReactElement {
                 subtitle={isActive ? progressText : t(`settings.export.formats.${format}.hint`)}
                 trailing={
                   isActive ? (
-                    <ActivityIndicator color={colors.primary} />
+                    <ActivityIndicator aria-hidden color={colors.primary} />
                   ) : (
                     <Icon name="share-outline" />
                   )

@@ -74,7 +74,11 @@ export function ListToolbar({
           )}
         </Row>
         {isRanking && (
-          <ActivityIndicator aria-label={t('eventMode.ranking.updating')} color={colors.accent} />
+          <ActivityIndicator
+            aria-hidden
+            aria-label={t('eventMode.ranking.updating')}
+            color={colors.accent}
+          />
         )}
         <IconButton
           icon="add"
