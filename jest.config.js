@@ -54,6 +54,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   projects: [
     createNodeProject('unit', '(?<!\\.integration)\\.test\\.ts$'),
     createNodeProject('integration', '\\.integration\\.test\\.ts$'),

@@ -2,7 +2,13 @@ import {act, screen} from '@testing-library/react-native';
 import {WriteRejectedError} from '../../../app/services/backend';
 import {DAY_MS} from '../../../core/time/durations';
 import {buildContact, buildInteraction, buildTask, NOW} from '../../support/factories';
-import {flushUpdates, pressButton, pressElement, renderApp} from '../../support/renderApp';
+import {
+  createFakeBackend,
+  flushUpdates,
+  pressButton,
+  pressElement,
+  renderApp,
+} from '../../support/renderApp';
 
 const DUE_TASK = buildTask({id: 'task', dueAt: NOW + DAY_MS});
 
@@ -90,4 +96,26 @@ test.each([
   expect(
     screen.queryAllByText(/^(Coffee|Lunch|Send the proposal)$/).map(({props}) => props.children),
   ).toEqual(expectedTitles);
+});
+
+test('a hidden tab shows the changes that it missed when it is selected again', async () => {
+  await renderApp({path: 'tasks', records: {tasks: [DUE_TASK]}});
+  await pressElement(screen.getByText('Feed'));
+  await pressElement(screen.getByRole('checkbox'));
+
+  await pressElement(screen.getAllByText('Tasks').at(-1));
+
+  expect(screen.getByText('0 open')).toBeOnTheScreen();
+});
+
+test('a Feed that was never loaded asks for a connection when offline', async () => {
+  const backend = createFakeBackend();
+  const {listen} = backend.database;
+  backend.database.listen = (collection, ...parameters) =>
+    collection === 'users' ? listen(collection, ...parameters) : jest.fn();
+  const {device} = await renderApp({backend});
+
+  act(() => device.network.setOnline(false));
+
+  expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
 });
