@@ -1,7 +1,10 @@
 import {AVATAR_COLORS} from './tokens';
 
 export function getAvatarColor(id: string): string {
-  const checksum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = [...id].reduce(
+    (sum, character, index) => sum + (index + 1) * character.charCodeAt(0),
+    0,
+  );
   return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
 }
 

@@ -4,9 +4,8 @@ import {StyleSheet} from 'react-native';
 import {SPACING} from '../../../core/design/tokens';
 import {Button} from '../../components/Button';
 import {RowGroup} from '../../components/Card';
-import {Spacer} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
-import {Screen, ScrollContent} from '../../components/Screen';
+import {BottomBar, Screen, ScrollContent} from '../../components/Screen';
 import type {AuthScreenProps} from '../../navigation/types';
 import {BrandHeading} from './AuthLayout';
 
@@ -38,19 +37,21 @@ export function WelcomeScreen({navigation}: AuthScreenProps<'Welcome'>): ReactEl
   return (
     <Screen>
       <ScrollContent contentContainerStyle={styles.content}>
-        <Spacer />
         <BrandHeading title={t('common.appName')} message={t('auth.tagline')} />
         <FeatureList />
-        <Spacer />
+      </ScrollContent>
+      <BottomBar>
         <Button label={t('auth.getStarted')} onPress={() => navigation.navigate('SignUp')} />
         <Button
           variant="tinted"
           label={t('auth.haveAccount')}
           onPress={() => navigation.navigate('SignIn')}
         />
-      </ScrollContent>
+      </BottomBar>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({content: {flexGrow: 1, paddingTop: SPACING.screen}});
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.screen},
+});

@@ -7,6 +7,7 @@ import {SPACING} from '../../../core/design/tokens';
 import {RowGroup} from '../../components/Card';
 import {ContactAvatar} from '../../components/ContactAvatar';
 import {IconButton} from '../../components/IconButton';
+import {ItemTransition} from '../../components/ItemTransition';
 import {Column, Row} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {SectionHeader} from '../../components/SectionHeader';
@@ -57,7 +58,9 @@ export const CadenceSuggestions = memo((): ReactElement | null => {
       <SectionHeader title={t('contacts.cadence.suggestions')} />
       <RowGroup>
         {contacts.map(contact => (
-          <SuggestionRow key={contact.id} contact={contact} />
+          <ItemTransition key={contact.id}>
+            <SuggestionRow contact={contact} />
+          </ItemTransition>
         ))}
       </RowGroup>
     </Column>

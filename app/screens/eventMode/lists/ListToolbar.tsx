@@ -74,11 +74,7 @@ export function ListToolbar({
           )}
         </Row>
         {isRanking && (
-          <ActivityIndicator
-            aria-hidden
-            aria-label={t('eventMode.ranking.updating')}
-            color={colors.accent}
-          />
+          <ActivityIndicator aria-label={t('eventMode.ranking.updating')} color={colors.accent} />
         )}
         <IconButton
           icon="add"

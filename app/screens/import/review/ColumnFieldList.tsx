@@ -2,13 +2,14 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SPACING} from '../../../../core/design/tokens';
 import type {TableColumn} from '../../../../core/import/columns';
-import {ActionSheet} from '../../../components/ActionSheet';
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {RowGroup} from '../../../components/Card';
+import {Chip} from '../../../components/Chip';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/Layout';
 import {ListRow} from '../../../components/ListRow';
+import {Sheet} from '../../../components/Sheet';
 import {useSheet} from '../../../hooks/useSheet';
 import {joinLabels} from '../../../utils/joinLabels';
 
@@ -42,6 +43,11 @@ export function ColumnFieldList<FieldName extends string>({
     fieldSheet.open();
   }
 
+  function selectField(field: FieldName): void {
+    onChange(fields.map((other, index) => (index === editedIndex ? field : other)));
+    fieldSheet.close();
+  }
+
   return (
     <>
       <AppText color="secondary">{t('import.columns.introduction')}</AppText>
@@ -70,16 +76,21 @@ export function ColumnFieldList<FieldName extends string>({
             ),
         )}
       </RowGroup>
-      <ActionSheet
-        sheet={fieldSheet}
-        title={getColumnTitle(editedIndex)}
-        actions={options.map(field => ({
-          title: getFieldLabel(field),
-          isSelected: field === fields[editedIndex],
-          onPress: () =>
-            onChange(fields.map((other, index) => (index === editedIndex ? field : other))),
-        }))}
-      />
+      <Sheet sheet={fieldSheet} title={getColumnTitle(editedIndex)}>
+        <AppText color="secondary" numberOfLines={2}>
+          {joinLabels(...(columns[editedIndex]?.samples ?? []))}
+        </AppText>
+        <Row isWrapping gap={SPACING.small}>
+          {options.map(field => (
+            <Chip
+              key={field}
+              label={getFieldLabel(field)}
+              isSelected={field === fields[editedIndex]}
+              onPress={() => selectField(field)}
+            />
+          ))}
+        </Row>
+      </Sheet>
     </>
   );
 }

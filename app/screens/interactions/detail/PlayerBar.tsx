@@ -42,7 +42,7 @@ export function PlayerBar({
           onSeek={playback.seekTo}
         />
         {status === 'loading' ? (
-          <ActivityIndicator aria-hidden aria-label={t('common.loading')} color={colors.primary} />
+          <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
         ) : (
           <AppText role="timer" variant="caption" color="secondary" isTabular>
             {formatOffset(isPaused && positionMs === 0 ? durationMs : positionMs)}

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import type {Interaction} from '../../../../core/interactions/types';
 import {AppText} from '../../../components/AppText';
 import {Card, RowGroup} from '../../../components/Card';
+import {ItemTransition} from '../../../components/ItemTransition';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {TaskRow} from '../../../components/TaskRow';
 import {Touchable} from '../../../components/Touchable';
@@ -49,14 +50,18 @@ export const SummaryView = memo(({interaction, onOpenAt}: SummaryViewProps): Rea
         />
       )}
       {proposedTasks.map(task => (
-        <ProposedTaskCard key={task.id} task={task} onOpenAt={onOpenAt} />
+        <ItemTransition key={task.id}>
+          <ProposedTaskCard task={task} onOpenAt={onOpenAt} />
+        </ItemTransition>
       ))}
       {acceptedTasks.length > 0 && (
         <>
           <SectionHeader title={t('interactions.acceptedTasks')} />
           <RowGroup>
             {acceptedTasks.map(task => (
-              <TaskRow key={task.id} task={task} />
+              <ItemTransition key={task.id}>
+                <TaskRow task={task} />
+              </ItemTransition>
             ))}
           </RowGroup>
         </>
