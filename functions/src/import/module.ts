@@ -115,10 +115,11 @@ export function createImportModule(
       validateRecordId(params.contentId),
       validateInput(pageIndexSchema, params.pageIndex),
     );
+    const gzipBytes = await readVerifiedFile(fileStore, key);
     response
       .set({'Cache-Control': 'no-store', 'Content-Encoding': 'gzip'})
       .type('json')
-      .send(await readVerifiedFile(fileStore, key));
+      .send(gzipBytes);
   });
 
   return providersModule;

@@ -91,9 +91,8 @@ function listRelativeMentions(text: string, now: TZDate, dates: DateData): DayMe
     ...findMentions(dates.dayOfMonth, ({day}) => {
       const date = parseNumber(day, dates);
       const monthEnd = lastDayOfMonth(addMonths(now, date < now.getDate() ? 1 : 0));
-      return date > 0 && date <= 31
-        ? set(monthEnd, {date: Math.min(date, monthEnd.getDate())})
-        : null;
+      const dueDay = set(monthEnd, {date: Math.min(date, monthEnd.getDate())});
+      return date > 0 && date <= 31 ? dueDay : null;
     }),
     ...dates.weekdays.flatMap((pattern, index) =>
       findMentions(pattern, (_groups, {expression}) => {
@@ -104,7 +103,8 @@ function listRelativeMentions(text: string, now: TZDate, dates: DateData): DayMe
     ...findMentions(dates.offset, groups => {
       const count = parseNumber(groups.count ?? '1', dates);
       const unit = ['weeks', 'months'].find(name => groups[name]) ?? 'days';
-      return count > 0 ? add(now, {[unit]: count}) : null;
+      const dueDay = add(now, {[unit]: count});
+      return count > 0 ? dueDay : null;
     }),
     ...Object.entries(RELATIVE_DAYS).flatMap(([name, resolveDay]) =>
       findMentions(dates.relativeDays[name as RelativeDay], () => resolveDay(now)),

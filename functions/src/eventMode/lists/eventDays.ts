@@ -59,13 +59,14 @@ function parseCalendarDay(text: string, firstDay: TZDate): TZDate | null {
 /** Reads a date, a weekday or `Day 2` as a local midnight. Returns null for other text. */
 export function parseEventDay(text: string, period: EventPeriod): TZDate | null {
   const firstDay = getFirstDay(period);
+  const getDayAt = (dayOffset: number): TZDate => addDays(firstDay, dayOffset);
   const plainText = normalizeText(text).replace(/[.:]$/, '');
   const weekday = getWeekdaysByName().get(plainText);
   if (weekday !== undefined) {
-    return addDays(firstDay, (weekday - firstDay.getDay() + 7) % 7);
+    return getDayAt((weekday - firstDay.getDay() + 7) % 7);
   }
   const [, dayNumber, dateText = ''] = NUMBERED_DAY.exec(plainText) ?? [];
   return dayNumber
-    ? (parseCalendarDay(dateText, firstDay) ?? addDays(firstDay, Number(dayNumber) - 1))
+    ? (parseCalendarDay(dateText, firstDay) ?? getDayAt(Number(dayNumber) - 1))
     : parseCalendarDay(plainText, firstDay);
 }
