@@ -155,7 +155,9 @@ describe('event form', () => {
   test('getEventChanges returns only the edited field', () => {
     const values = getEventValues(buildEvent());
 
-    expect(getEventChanges(values, values, {...values, title: 'Lunch'}, 'UTC')).toEqual({title: 'Lunch'});
+    expect(getEventChanges(values, values, {...values, title: 'Lunch'}, 'UTC')).toEqual({
+      title: 'Lunch',
+    });
   });
 });
 

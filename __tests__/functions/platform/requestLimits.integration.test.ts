@@ -34,17 +34,15 @@ async function startApi() {
 
 async function listUnlimitedEndpoints(client, endpoints: string[]) {
   const responses = await Promise.all(
-    endpoints
-      .map(parseEndpoint)
-      .map(([method, url]) =>
-        client.request({
-          method,
-          url,
-          data: '{',
-          transformRequest: [],
-          headers: {'Content-Type': 'application/json'},
-        }),
-      ),
+    endpoints.map(parseEndpoint).map(([method, url]) =>
+      client.request({
+        method,
+        url,
+        data: '{',
+        transformRequest: [],
+        headers: {'Content-Type': 'application/json'},
+      }),
+    ),
   );
   return endpoints.filter((_, index) => !responses[index].headers['x-ratelimit-limit']);
 }

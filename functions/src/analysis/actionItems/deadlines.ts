@@ -90,7 +90,8 @@ function listRelativeMentions(text: string, now: TZDate, dates: DateData): DayMe
   return [
     ...findMentions(dates.dayOfMonth, ({day}) => {
       const date = parseNumber(day, dates);
-      const monthEnd = lastDayOfMonth(addMonths(now, date < now.getDate() ? 1 : 0));
+      const month = addMonths(now, date < now.getDate() ? 1 : 0);
+      const monthEnd = lastDayOfMonth(month);
       const dueDay = set(monthEnd, {date: Math.min(date, monthEnd.getDate())});
       return date > 0 && date <= 31 ? dueDay : null;
     }),
