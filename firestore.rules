@@ -87,6 +87,7 @@ service cloud.firestore {
       }
 
       allow get: if isOwner(uid);
+      allow list: if isOwner(resource.data.id);
       allow create: if canSave(uid, uid)
         && hasOnlyFields(getUserFields().concat(['email', 'createdAt']))
         && request.resource.data.email == request.auth.token.get('email', '')

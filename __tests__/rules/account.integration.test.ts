@@ -62,3 +62,11 @@ test('a receipt cannot be written twice', async () => {
 
   expect(await connectAs(OWNER_ID).set('users/owner/receipts/operation', receipt)).toBe('denied');
 });
+
+test.each([
+  ['allowed', 'the owner', OWNER_ID],
+  ['denied', 'another user', 'other'],
+  ['denied', 'an anonymous caller', null],
+])("a query for the owner's user record is %s for %s", async (expectedOutcome, _caller, uid) => {
+  expect(await connectAs(uid).queryById('users', OWNER_ID)).toBe(expectedOutcome);
+});

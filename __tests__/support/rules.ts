@@ -6,10 +6,12 @@ import {
   doc,
   getDoc,
   getDocs,
+  query,
   serverTimestamp,
   setDoc,
   setLogLevel,
   updateDoc,
+  where,
 } from 'firebase/firestore';
 import {getCollectionPath, getRecordPath} from '../../core/records/collections';
 import {generateId} from '../../core/records/ids';
@@ -48,6 +50,8 @@ export function connectAs(uid: string | null, claims: object = {email: 'alex@exa
   return {
     get: (path: string) => getOutcome(getDoc(doc(firestore, path))),
     list: (path: string) => getOutcome(getDocs(collection(firestore, path))),
+    queryById: (path: string, id: string) =>
+      getOutcome(getDocs(query(collection(firestore, path), where('id', '==', id)))),
     set: (path: string, data: object) =>
       getOutcome(setDoc(doc(firestore, path), {updatedAt: serverTimestamp(), ...data})),
     update: (path: string, data: object) =>

@@ -7,12 +7,12 @@ import {
   getDocsFromServer,
   onSnapshot,
 } from 'firebase/firestore';
-import {getCollectionPath, getRecordPath} from '../../core/records/collections';
+import {getCollectionPath} from '../../core/records/collections';
 import type {RemoteDatabase} from './backend';
 import {requireSignedInUser} from './firebaseAuth';
 import {commitOperation, getReceiptPath} from './firestoreCommit';
 import {startFirstRead} from './firestoreFirstRead';
-import {listenToCollection, listenToDocument} from './firestoreListeners';
+import {listenToCollection, listenToUser} from './firestoreListeners';
 
 export function createFirestoreDatabase(
   auth: Auth,
@@ -22,7 +22,7 @@ export function createFirestoreDatabase(
   return {
     listen(name, afterVersion, observer) {
       if (name === 'users') {
-        return listenToDocument(firestore, getRecordPath(ownerId, name, ownerId), observer);
+        return listenToUser(firestore, ownerId, observer);
       }
       const path = getCollectionPath(ownerId, name);
       return afterVersion === undefined

@@ -1,9 +1,9 @@
 import {
   collection,
-  doc,
   type DocumentData,
   type Firestore,
   onSnapshot,
+  type Query,
   query,
   Timestamp,
   where,
@@ -30,35 +30,11 @@ export function convertToTimestamp(version: number): Timestamp {
   );
 }
 
-export function listenToDocument(
-  firestore: Firestore,
-  path: string,
-  observer: CollectionObserver,
-): Unsubscribe {
-  return onSnapshot(
-    doc(firestore, path),
-    {includeMetadataChanges: true},
-    snapshot => {
-      if (snapshot.metadata.fromCache) {
-        observer.onDisconnect();
-      } else {
-        observer.onCurrent(snapshot.exists() ? [parseDocument(snapshot.data())] : []);
-      }
-    },
-    observer.onError,
-  );
-}
-
-export function listenToCollection(
-  firestore: Firestore,
-  path: string,
-  afterVersion: number,
-  observer: CollectionObserver,
-): Unsubscribe {
+function listenToQuery(documentQuery: Query, observer: CollectionObserver): Unsubscribe {
   // A snapshot from the cache can be partial, so its changes wait for the next current one.
   const changedDocuments = new Map<string, VersionedDocument>();
   return onSnapshot(
-    query(collection(firestore, path), where('updatedAt', '>', convertToTimestamp(afterVersion))),
+    documentQuery,
     {includeMetadataChanges: true},
     snapshot => {
       for (const change of snapshot.docChanges()) {
@@ -77,4 +53,25 @@ export function listenToCollection(
     },
     observer.onError,
   );
+}
+
+export function listenToCollection(
+  firestore: Firestore,
+  path: string,
+  afterVersion: number,
+  observer: CollectionObserver,
+): Unsubscribe {
+  return listenToQuery(
+    query(collection(firestore, path), where('updatedAt', '>', convertToTimestamp(afterVersion))),
+    observer,
+  );
+}
+
+/** Uses a query: on the emulator, a listener to a missing document can miss its creation. */
+export function listenToUser(
+  firestore: Firestore,
+  ownerId: string,
+  observer: CollectionObserver,
+): Unsubscribe {
+  return listenToQuery(query(collection(firestore, 'users'), where('id', '==', ownerId)), observer);
 }
