@@ -26,7 +26,7 @@ interface CardListProps<Item> extends Omit<FlashListProps<ListEntry<Item>>, 'dat
 }
 
 /** Returns the list's rows. A section without items is left out. */
-export function flattenSections<Item>(sections: ListSection<Item>[]): ListEntry<Item>[] {
+function flattenSections<Item>(sections: ListSection<Item>[]): ListEntry<Item>[] {
   const entries: ListEntry<Item>[] = [];
   for (const {key, header, items} of sections) {
     if (header && items.length > 0) {

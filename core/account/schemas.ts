@@ -12,7 +12,7 @@ export const emailSchema = Joi.string()
 
 const passwordSchema = Joi.string().required().messages({'*': 'validation.password'});
 
-export const newPasswordSchema = Joi.string()
+const newPasswordSchema = Joi.string()
   .min(8)
   .max(4096)
   .required()

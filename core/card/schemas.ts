@@ -8,7 +8,7 @@ import type {CardFields} from './types';
 // Schema messages are translation keys.
 
 /** `firestore.rules` has the same limits. They keep the public page under 30 KB. */
-export const CARD_LIMITS = {textLength: 100, bioLength: 300, linkLength: 200};
+const CARD_LIMITS = {textLength: 100, bioLength: 300, linkLength: 200};
 export const MAX_ENTRY_COUNTS = {emails: 3, phones: 3, links: 6};
 
 type ListName = keyof typeof MAX_ENTRY_COUNTS;

@@ -27,7 +27,7 @@ export function isValidDate({month, day, year}: CalendarDate): boolean {
 }
 
 /** Returns the day of the month in `year`. 29 February falls on the 28th in a non-leap year. */
-export function getObservedDay({month, day}: CalendarDate, year: number): number {
+function getObservedDay({month, day}: CalendarDate, year: number): number {
   return Math.min(day, getMonthLength(month, year));
 }
 

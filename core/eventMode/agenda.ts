@@ -10,7 +10,7 @@ import {MINUTE_MS} from '../time/durations';
 import {getEventModeTranslator} from './translator';
 import type {AgendaItem} from './types';
 
-export const AGENDA_REMINDER_LEAD_MS = 10 * MINUTE_MS;
+const AGENDA_REMINDER_LEAD_MS = 10 * MINUTE_MS;
 const MIN_RECOMMENDED_SCORE = 0.35;
 
 export function isRecommended({score}: AgendaItem): boolean {

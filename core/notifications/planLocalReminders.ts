@@ -18,7 +18,7 @@ import {
 import {getNextDailyReminderAt, listEnabledChannels} from './userFields';
 
 /** Notifee allows 50 pending triggers on Android and 64 on iOS. */
-export const MAX_PENDING_REMINDER_COUNT = 48;
+const MAX_PENDING_REMINDER_COUNT = 48;
 const DAILY_REMINDER_DAY_COUNT = 30;
 
 function listTaskReminders(

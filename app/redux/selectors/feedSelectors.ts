@@ -9,7 +9,7 @@ import {selectTasks} from './taskSelectors';
 export const selectDueSoonTasks = createSelector(selectTasks, selectNow, listDueSoonTasks);
 
 /** Newest first. */
-export const selectActivityItems = createSelector(createListSelector('activityItems'), items =>
+const selectActivityItems = createSelector(createListSelector('activityItems'), items =>
   [...items].sort((a, b) => b.at - a.at),
 );
 

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import clamp from 'lodash/clamp';
 import type {RecordingDraft} from '../../recording/recordingDrafts';
 
-export const METER_BAR_COUNT = 44;
+const METER_BAR_COUNT = 44;
 const METER_FLOOR_DB = -55;
 
 export type RecordingStatus =

@@ -11,7 +11,7 @@ import {stopNotifications} from './notificationThunks';
 import {moveDeadlinesToTimezone} from './taskThunks';
 import {saveWrites} from './writeThunks';
 
-export function listSpokenLanguageCodes(languageTags: string[]): string[] {
+function listSpokenLanguageCodes(languageTags: string[]): string[] {
   return uniq(languageTags.flatMap(tag => findSpokenLanguage(tag.split('-')[0])?.code ?? []));
 }
 

@@ -25,7 +25,7 @@ export function chooseBrowserFile(accept: string = ''): Promise<File | null> {
   });
 }
 
-export function convertToExternalFile(file: File): ExternalFile {
+function convertToExternalFile(file: File): ExternalFile {
   return {
     name: file.name,
     mimeType: file.type,

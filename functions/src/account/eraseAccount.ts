@@ -12,7 +12,7 @@ import {type ConnectionServices, deleteAllConnections} from '../providers/connec
 export const ERASURE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Outlasts the last ID token (one hour) and a job that its request has started (30 minutes). */
-export const MARKER_RETENTION_MS = 2 * HOUR_MS;
+const MARKER_RETENTION_MS = 2 * HOUR_MS;
 
 const DELETION_CONCURRENCY = 8;
 

@@ -12,7 +12,7 @@ export class CalendarError extends Error {
   }
 }
 
-export const MAX_OCCURRENCE_COUNT = 5000;
+const MAX_OCCURRENCE_COUNT = 5000;
 
 export function assertOccurrenceCount(occurrenceCount: number): void {
   if (occurrenceCount > MAX_OCCURRENCE_COUNT) {

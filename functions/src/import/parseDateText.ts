@@ -101,7 +101,7 @@ export function parseDateCandidates(dateText: string): Record<DateOrder, Calenda
 }
 
 /** Returns null for text that is no date, or that is two different dates without `dateOrder`. */
-export function parseDateText(text: string, dateOrder: DateOrder | null): CalendarDate | null {
+function parseDateText(text: string, dateOrder: DateOrder | null): CalendarDate | null {
   const candidates = parseDateCandidates(text);
   const {dayFirst, monthFirst} = candidates;
   if (dayFirst && monthFirst && dayFirst.day !== monthFirst.day) {

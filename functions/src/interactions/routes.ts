@@ -16,10 +16,7 @@ import {
   submitAudio,
 } from './pipeline/startPipeline';
 
-export const languageSchema = Joi.string().valid(
-  AUTO_LANGUAGE,
-  ...SPOKEN_LANGUAGES.map(({code}) => code),
-);
+const languageSchema = Joi.string().valid(AUTO_LANGUAGE, ...SPOKEN_LANGUAGES.map(({code}) => code));
 const reprocessSchema = Joi.object<{language?: string}>({language: languageSchema});
 
 function getInteractionKey(request: Request, response: Response): InteractionKey {

@@ -69,7 +69,7 @@ function listAttendees(invitees: Invitee[]): Attendee[] {
 }
 
 /** Every calendar's copy of a meeting gets the same id, which a move does not change. */
-export function convertOccurrence(occurrence: Occurrence, calendarKey: string): FetchedEvent {
+function convertOccurrence(occurrence: Occurrence, calendarKey: string): FetchedEvent {
   const {uid, recurrenceId, startAt, endAt, allDay, location, lat, lng, invitees} = occurrence;
   const fields: SyncedEventFields = {
     title: limitText(occurrence.title, MAX_EVENT_TITLE_LENGTH),

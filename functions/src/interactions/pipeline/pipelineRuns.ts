@@ -39,7 +39,7 @@ export const STEP_JOBS = {
 export const pipelineFinishedJob = defineJob<RunKey>('pipelineFinished');
 
 /** The interaction was deleted, or another run replaced this one. */
-export class RunSupersededError extends Error {}
+class RunSupersededError extends Error {}
 
 export function getRunRef(
   firestore: Firestore,

@@ -25,7 +25,7 @@ export function requireInteraction(
 }
 
 /** Schedules the step that `chooseStep` returns for the stored interaction, if it returns one. */
-export async function startPipeline(
+async function startPipeline(
   {firestore, jobQueue, getNow}: StartServices,
   key: InteractionKey,
   chooseStep: (interaction: Interaction) => ServerStep | undefined,
