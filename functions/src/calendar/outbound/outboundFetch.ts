@@ -31,7 +31,10 @@ function translateError({cause, code, message}: AxiosError): CalendarError {
 function convertResponse({status, headers, data}: AxiosResponse<Buffer<ArrayBuffer>>): Response {
   return new Response(data.length > 0 ? data : null, {
     status,
-    headers: Object.entries(headers).map(([name, value]) => [name, String(value)]),
+    headers: Object.entries(headers).map(([name, value]): [string, string] => [
+      name,
+      String(value),
+    ]),
   });
 }
 
