@@ -31,15 +31,14 @@ interface IndexConfig {
 
 interface UsageReport {
   index: Omit<Index, 'collectionGroup'> & {name: string};
-  numEqualityFields?: number;
 }
 
-/** Firestore serves a query with only equality filters from single-field indexes. */
-function listRequiredIndexes({index, numEqualityFields}: UsageReport): Index[] {
+/** Search has only equality filters, which Firestore serves by merging single-field indexes. */
+function listRequiredIndexes({index}: UsageReport): Index[] {
   const collectionGroup = index.name.split('/collectionGroups/')[1].split('/')[0];
   const fields = index.fields.filter(({fieldPath}) => fieldPath !== '__name__');
-  const fieldGroups =
-    (numEqualityFields ?? 0) >= fields.length ? fields.map(field => [field]) : [fields];
+  const isSearchQuery = fields.some(({fieldPath}) => fieldPath.startsWith('terms.'));
+  const fieldGroups = isSearchQuery ? fields.map(field => [field]) : [fields];
   return fieldGroups.map(group => ({collectionGroup, queryScope: index.queryScope, fields: group}));
 }
 
