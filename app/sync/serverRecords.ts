@@ -90,14 +90,14 @@ export async function loadServerRecords(cache: PersistedCache): Promise<ServerRe
     }
   }
 
-  function flush(): Promise<void> {
+  function flushBuckets(): Promise<void> {
     lastFlush = lastFlush.then(writeChangedBuckets, writeChangedBuckets);
     return lastFlush;
   }
 
   return {
     cursors,
-    flush,
+    flush: flushBuckets,
     getRecord: key => buckets[getBucketKey(key)]?.[key.id]?.data,
     forEachRecord(callback) {
       for (const [bucketKey, bucket] of Object.entries(buckets)) {
@@ -107,7 +107,7 @@ export async function loadServerRecords(cache: PersistedCache): Promise<ServerRe
     },
     applyChanges: changes => changes.filter(applyChange),
     async saveCursor(collection, version) {
-      await flush();
+      await flushBuckets();
       await cursorTable.write({[collection]: version});
       cursors[collection] = version;
     },

@@ -54,7 +54,7 @@ function createListeners(server: FakeServer, appProcess: AppProcess) {
     timer ??= setTimeout(notifySubscriptions, SNAPSHOT_LATENCY_MS);
   }
 
-  function subscribe(subscription) {
+  function addSubscription(subscription) {
     subscriptions.add(subscription);
     scheduleNotification();
     return () => subscriptions.delete(subscription);
@@ -65,7 +65,7 @@ function createListeners(server: FakeServer, appProcess: AppProcess) {
   return {
     listen(collection: string, afterVersion: number | undefined, observer: CollectionObserver) {
       let sentVersion = afterVersion;
-      return subscribe({
+      return addSubscription({
         ...observer,
         sendSnapshot() {
           if (sentVersion === undefined) {
@@ -82,7 +82,7 @@ function createListeners(server: FakeServer, appProcess: AppProcess) {
       });
     },
     watchReceipt: (operationId: string, onDelivered: () => void, onError: () => void = noop) =>
-      subscribe({
+      addSubscription({
         onError,
         onDisconnect: noop,
         sendSnapshot: () => server.receipts.has(operationId) && onDelivered(),
